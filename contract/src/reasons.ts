@@ -62,6 +62,17 @@ const WORDING = {
   instagram_refused: 'Instagram refused this reply (code {{errorCode}})',
   processing_failed: 'Something went wrong while reading this message',
 
+  // Files that could not be read
+  file_empty: 'This file has no text to learn from',
+  file_scanned: 'This PDF holds pictures of text, such as a scan. Upload a copy with real text',
+  file_password: 'This file is password-protected. Upload a copy without the password',
+  file_damaged:
+    'This file is damaged or is not a {{type}} file. Save it again and upload that copy',
+  file_unclosed_quote: 'A quotation mark in row {{row}} is not closed. Fix it and upload again',
+  file_too_complex: 'This file unpacks to more than can be read. Split it into smaller files',
+  file_too_slow: 'This file took too long to read. Split it into smaller files',
+  file_too_many_entries: 'This file has more than {{limit}} entries. Upload the ones you need',
+
   // The owner's changes
   agent_off: 'Agent switched off',
   agent_on: 'Agent switched on',
