@@ -1,3 +1,4 @@
+import type { Engine, Reader } from '@reply-agent/agent';
 import type { Logger } from 'pino';
 import type { Bus } from './bus.ts';
 import type { Clock } from './clock.ts';
@@ -5,7 +6,6 @@ import type { Config } from './config.ts';
 import type { Database } from './db/database.ts';
 import type { InstagramClient } from './instagram/client.ts';
 import type { Vault } from './instagram/vault.ts';
-import type { Drafter } from './pipeline/drafter.ts';
 
 /** What services and pipeline stages work with. `main/` builds it once. */
 export interface Context {
@@ -15,7 +15,7 @@ export interface Context {
   db: Database;
   instagram: InstagramClient;
   vault: Vault;
-  drafter: Drafter;
+  agent: { engine: Engine; reader: Reader };
   bus: Bus;
   /** In [0, 1), like `Math.random`. */
   random: () => number;

@@ -33,10 +33,14 @@ export const NewPassword = z
   );
 const Password = z.string().min(1, 'Enter your password.').max(1000);
 
-export const Credentials = z.object({ email: Email, password: Password });
+/** A random secret that the app keeps. A device that has signed in before is not locked out by others' guesses. */
+const DeviceId = z.string().min(16).max(100).optional();
+
+export const Credentials = z.object({ email: Email, password: Password, deviceId: DeviceId });
 export const Registration = z.object({
   email: Email,
   password: NewPassword,
+  deviceId: DeviceId,
   inviteToken: z.string().max(200).optional(),
 });
 export const PasswordChange = z.object({ currentPassword: Password, newPassword: NewPassword });

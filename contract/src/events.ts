@@ -48,7 +48,12 @@ export const eventRoutes = defineRoutes({
     path: '/accounts/:id/events',
     summary: 'Events, newest first; `after` keeps those past a `seq`',
     query: PageQuery.extend({
-      after: z.coerce.number<number>().int().min(0).optional(),
+      after: z.coerce
+        .number<number>()
+        .int()
+        .min(0)
+        .max(2 ** 31 - 1)
+        .optional(),
       kind: EventKind.optional(),
     }),
     response: pageOf(EventDetail),

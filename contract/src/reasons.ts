@@ -31,6 +31,7 @@ const WORDING = {
   public_reply_limit: 'This person already had 3 automatic replies on this post today',
   dm_not_sent: 'The DM did not go out, so the public reply was left out',
   stale: 'Waited for more than 24 hours',
+  trigger_answers: 'A keyword trigger answers this, so the agent stays out',
   live_dm_off: 'The live DM is off',
   live_dm_repeat: 'This person already had the DM for this broadcast',
   other_app: 'Another app controls this conversation',
@@ -41,6 +42,9 @@ const WORDING = {
   automation_off: 'The automation was switched off or deleted',
   discarded: 'Discarded when the agent was switched on',
   rejected_by_owner: 'You rejected this draft',
+  cancelled_by_owner: 'You cancelled this message',
+  no_answer: 'This person did not write back within 7 days, so the flow ended',
+  flow_not_started: 'This person is already in that flow, or it is switched off',
   disconnected: 'The account was disconnected',
 
   // Waiting or failed
@@ -63,6 +67,7 @@ const WORDING = {
   processing_failed: 'Something went wrong while reading this message',
 
   // Files that could not be read
+  file_type: 'Choose a PDF, DOCX, TXT or CSV file',
   file_empty: 'This file has no text to learn from',
   file_scanned: 'This PDF holds pictures of text, such as a scan. Upload a copy with real text',
   file_password: 'This file is password-protected. Upload a copy without the password',
@@ -88,11 +93,13 @@ const WORDING = {
   // Refused requests
   invalid_input: '{{detail}}',
   unauthorized: 'Sign in to continue',
+  not_from_meta: 'The signature or verify token is wrong',
   not_found: 'Not found',
   too_large: 'That is too large. The limit is {{limit}}',
   rate_limited: 'Too many requests. Try again in a minute',
   server_error: 'Something went wrong on the server. Try again',
   wrong_credentials: 'Wrong email or password',
+  wrong_password: 'That is not your current password',
   email_taken: 'That email already has an account',
   signup_closed: 'Sign-up is closed on this server. Ask its operator for an account',
   plan_required: 'This needs the Pro plan',
@@ -100,7 +107,13 @@ const WORDING = {
   account_taken: 'Another user has connected this Instagram account',
   draft_conflict: 'This draft has changed or was decided elsewhere',
   too_late: 'Too late: this reply has already gone out or ended',
+  connect_expired: 'That connection attempt has expired. Start again',
+  instagram_not_set_up: 'This server has no Meta app set up. Ask its operator',
+  not_subscribed: 'Instagram is not sending this account’s comments and DMs. Reconnect',
+  passkey_refused: 'That passkey was not accepted',
+  already_started: 'This broadcast has already started',
   holding_reply: 'A holding reply needs its own review',
+  switch_on_first: 'Switch the agent on first',
   switch_conflict: 'The switch was changed elsewhere. Check it and try again',
   may_have_posted:
     'Instagram never confirmed this reply, so it may have gone out. Check before sending it again',

@@ -6,6 +6,8 @@ interface EventBase {
   key: string;
   /** Instagram's timestamp, in milliseconds. */
   at: number;
+  /** Found by the sweep, not delivered by a webhook. */
+  isSwept?: true;
 }
 
 export interface CommentEvent extends EventBase {
@@ -16,6 +18,8 @@ export interface CommentEvent extends EventBase {
   text: string;
   /** The organic post, also for a comment on its boosted copy; for a live comment, the broadcast. */
   mediaId: string;
+  /** The boosted copy that it was written on. */
+  adMediaId: string | null;
   parentId: string | null;
   isLive: boolean;
   /** Written by the account itself. */

@@ -1,29 +1,19 @@
-import type { Channel, DraftKind, Reason } from '@reply-agent/contract';
-import type { AccountRow } from '../db/schema/accounts.ts';
+import type { AgentDraft, DraftInput } from '@reply-agent/agent';
+import type { Context } from '../context.ts';
+import type { AccountRow } from '../db/schema/index.ts';
+import { voiceOf } from '../repositories/knowledge.repository.ts';
 
-export interface DraftRequest {
-  account: AccountRow;
-  channel: Channel;
-  text: string;
-  username: string | null;
-  caption: string | null;
-  /** Earlier messages, oldest first. */
-  thread: { isOurs: boolean; text: string }[];
-}
-
-export interface WrittenDraft {
-  kind: DraftKind;
-  text: string;
-  confidence: number;
-  /** The knowledge entry that answers, and how to name it to the owner. */
-  entryId: string | null;
-  source: string | null;
-  /** Set when the wording itself needs a review, such as for a guardrail. */
-  hold: Reason | null;
-}
-
-/** The pipeline's view of the agent. It is never called inside a transaction. */
-export interface Drafter {
-  draft(request: DraftRequest): Promise<WrittenDraft>;
-  close(): Promise<void>;
+/** Asks the agent for a reply in the account's voice, from its knowledge. Never call it inside a transaction. */
+export async function writeDraft(
+  ctx: Context,
+  account: AccountRow,
+  message: Omit<DraftInput, 'account' | 'voice' | 'seed'>,
+): Promise<AgentDraft> {
+  const voice = await voiceOf(ctx.db.orm, account.id);
+  return ctx.agent.engine.draft({
+    ...message,
+    voice,
+    account: { key: account.id, version: account.knowledgeVersion },
+    seed: ctx.random(),
+  });
 }

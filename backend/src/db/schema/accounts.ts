@@ -11,19 +11,28 @@ import {
   type PgUUIDBuilderInitial,
 } from 'drizzle-orm/pg-core';
 import type { NotNull } from 'drizzle-orm';
-import { users } from './auth.ts';
+import { userRef } from './auth.ts';
 import { instant, newId } from './columns.ts';
 
 /** One OAuth grant. Its token may serve several accounts, and goes with the last of them. */
 export const connections = pgTable('connections', {
   id: uuid().primaryKey().$defaultFn(newId),
-  userId: uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: userRef(),
   sealedToken: text().notNull(),
-  /** Every id seen at connect time, since Meta's callbacks may name any of them. */
-  platformIds: text().array().notNull(),
   createdAt: instant().notNull(),
+});
+
+/** A connection in the making: from the start of OAuth until the accounts are connected. */
+export const connectAttempts = pgTable('connect_attempts', {
+  id: uuid().primaryKey().$defaultFn(newId),
+  userId: userRef(),
+  stateHash: text().notNull().unique(),
+  codeHash: text().unique(),
+  returnUrl: text().notNull(),
+  isUsed: boolean().notNull().default(false),
+  /** The grant, kept while the user picks one of its accounts. */
+  sealedGrant: text(),
+  expiresAt: instant().notNull(),
 });
 
 /** A connected account with its settings. This row is the account's lock, so locking reads them. */
@@ -31,11 +40,11 @@ export const accounts = pgTable(
   'accounts',
   {
     id: uuid().primaryKey().$defaultFn(newId),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: userRef(),
     connectionId: uuid().references(() => connections.id, { onDelete: 'set null' }),
     platformAccountId: text().notNull(),
+    /** Every id seen at connect time, since Meta's callbacks may name any of them. */
+    grantIds: text().array().notNull(),
     username: text().notNull(),
     avatarUrl: text(),
     status: text().$type<AccountStatus>().notNull().default('active'),
@@ -63,6 +72,12 @@ export const accounts = pgTable(
     /** When a spent hourly budget next has room. */
     privateBudgetAt: instant(),
     publicBudgetAt: instant(),
+    lastWebhookAt: instant(),
+    sweptAt: instant(),
+    /** What the last check of the connection found. */
+    checkedAt: instant(),
+    isSubscribed: boolean().notNull().default(false),
+    permissions: text().array().notNull().default([]),
     eventSeq: integer().notNull().default(0),
     /** Raised by every change to the account's knowledge. */
     knowledgeVersion: integer().notNull().default(0),

@@ -1,4 +1,4 @@
-import { timestamp, type PgTimestampBuilderInitial } from 'drizzle-orm/pg-core';
+import { customType, timestamp, type PgTimestampBuilderInitial } from 'drizzle-orm/pg-core';
 import { v7 } from 'uuid';
 
 /** An id that sorts in order of creation. */
@@ -10,3 +10,5 @@ export function newId(): string {
 export function instant(): PgTimestampBuilderInitial<''> {
   return timestamp({ withTimezone: true, precision: 3 });
 }
+
+export const bytea = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });

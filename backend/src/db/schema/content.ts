@@ -2,7 +2,7 @@ import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { accountRef } from './accounts.ts';
 import { instant, newId } from './columns.ts';
 
-/** A published post without `publishedAt` is known only from a comment, until the next sync. */
+/** A post synced from Instagram, or one that the owner plans. */
 export const posts = pgTable(
   'posts',
   {
@@ -12,6 +12,8 @@ export const posts = pgTable(
     caption: text().notNull().default(''),
     thumbUrl: text(),
     permalink: text(),
+    /** Its boosted copies, whose comments Instagram lists apart. */
+    adMediaIds: text().array().notNull().default([]),
     state: text().$type<'published' | 'scheduled'>().notNull().default('published'),
     publishedAt: instant(),
     scheduledFor: instant(),

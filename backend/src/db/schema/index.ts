@@ -7,3 +7,6 @@ export * from './events.ts';
 export * from './items.ts';
 export * from './sends.ts';
 export * from './subscribers.ts';
+export * from './devices.ts';
+export * from './knowledge.ts';
+export * from './realtime.ts';

@@ -82,6 +82,12 @@ export const items = pgTable(
     index('items_of_thread')
       .on(t.threadId)
       .where(sql`${t.threadId} <> ${t.platformId}`),
+    index('items_search')
+      .using('gin', t.searchText.op('gin_trgm_ops'))
+      .where(isNotNull(t.searchText)),
+    index('items_flagged')
+      .on(t.accountId, t.id)
+      .where(sql`${t.flagged}`),
     index('items_drafting')
       .on(t.accountId, t.at)
       .where(sql`${t.outcome} = 'drafting'`),

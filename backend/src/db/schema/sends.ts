@@ -48,6 +48,8 @@ export const sends = pgTable(
     switchVersion: integer().notNull(),
     attempts: integer().notNull(),
     wasUnconfirmed: boolean().notNull(),
+    /** An unconfirmed private reply has had its one second try. */
+    wasResent: boolean().notNull(),
     platformId: text(),
     createdAt: instant().notNull(),
     dueAt: instant().notNull(),
@@ -64,7 +66,16 @@ export const sends = pgTable(
     index('sends_of_person').on(t.subscriberId, t.createdAt),
     index('sends_claimed_of_person').on(t.subscriberId, t.claimedAt).where(isNotNull(t.claimedAt)),
     index('sends_claimed').on(t.accountId, t.kind, t.claimedAt).where(isNotNull(t.claimedAt)),
+    index('sends_unproven')
+      .on(t.accountId)
+      .where(sql`${t.wasUnconfirmed} and ${t.platformId} is null`),
     index('sends_on_platform').on(t.platformId).where(isNotNull(t.platformId)),
+    index('sends_of_broadcast')
+      .on(t.automationId)
+      .where(sql`${t.source} = 'broadcast'`),
+    index('sends_search')
+      .using('gin', t.searchText.op('gin_trgm_ops'))
+      .where(isNotNull(t.searchText)),
     uniqueIndex('sends_once').on(t.accountId, t.dedupeKey).where(isNotNull(t.dedupeKey)),
   ],
 );

@@ -37,6 +37,7 @@ export const subscribers = pgTable(
   },
   (t) => [
     uniqueIndex('subscribers_on_platform').on(t.accountId, t.platformUserId),
+    index('subscribers_newest').on(t.accountId, t.id),
     index('subscribers_inbox')
       .on(t.accountId, t.lastMessageAt, t.id)
       .where(isNotNull(t.lastMessageAt)),

@@ -1,0 +1,91 @@
+import { SECOND } from '../clock.ts';
+import type { Context } from '../context.ts';
+import type { JobName, JobPayloads } from '../db/jobs.ts';
+import { repeat, type Stoppable } from '../repeat.ts';
+import { findAccounts } from '../repositories/accounts.repository.ts';
+import { accountsLackingVectors } from '../repositories/knowledge.repository.ts';
+import { sendingPause } from '../rules/pause.ts';
+import { checkConnection } from '../services/connection.service.ts';
+import { prune } from '../services/events.service.ts';
+import { embedKnowledge, learnPhrasing, readFile } from '../services/indexing.service.ts';
+import { notifyOwners } from '../services/notifications.service.ts';
+import { checkReceipts } from '../services/push.service.ts';
+import { fetchProfiles, notePost, sweep } from '../services/sweep.service.ts';
+
+const NOTIFY_MS = 3 * SECOND;
+
+interface Job<N extends JobName> {
+  run(ctx: Context, data: JobPayloads[N]): Promise<void>;
+  /** For a scheduled job, which one of the servers runs. */
+  cron?: string;
+}
+
+async function checkConnections(ctx: Context): Promise<void> {
+  for (const account of await findAccounts(ctx.db.orm))
+    if (!sendingPause(account, ctx.clock.now())) await checkConnection(ctx, account);
+  await checkReceipts(ctx);
+}
+
+export const JOBS: { [N in JobName]: Job<N> } = {
+  'read-file': { run: (ctx, { fileId }) => readFile(ctx, fileId) },
+  'embed-knowledge': { run: (ctx, { accountId }) => embedKnowledge(ctx, accountId) },
+  'learn-phrasing': { run: (ctx, { draftId }) => learnPhrasing(ctx, draftId) },
+  'sync-posts': { run: notePost },
+  'fetch-profiles': { run: (ctx, { subscriberIds }) => fetchProfiles(ctx, subscriberIds) },
+  sweep: { run: sweep, cron: '*/10 * * * *' },
+  'check-connections': { run: checkConnections, cron: '7 * * * *' },
+  prune: { run: prune, cron: '23 3 * * *' },
+};
+
+async function startWorker<N extends JobName>(
+  ctx: Context,
+  name: N,
+  hasSchedules: boolean,
+): Promise<void> {
+  const { boss, workers } = ctx.db;
+  const { run, cron } = JOBS[name];
+  // The heartbeat is what lets another server, or this one after a crash, take over a job within seconds.
+  await boss.createQueue(name, {
+    heartbeatSeconds: 10,
+    retryLimit: 5,
+    retryDelay: 2,
+    retryBackoff: true,
+    deleteAfterSeconds: 3600,
+    ...(cron && { policy: 'exclusive', retryLimit: 0 }),
+  });
+  const id = await boss.work<JobPayloads[N]>(
+    name,
+    { pollingIntervalSeconds: cron ? 10 : 3 },
+    async (jobs) => {
+      try {
+        for (const job of jobs) await run(ctx, job.data);
+      } catch (error: unknown) {
+        ctx.log.error({ err: error, job: name }, 'A job failed');
+        // pg-boss stores what is thrown, and a query's error holds its parameters.
+        throw new Error(`${name} failed`);
+      } finally {
+        // Otherwise a worker sleeps a whole polling interval between the jobs of a backlog.
+        boss.notifyWorker(id);
+      }
+    },
+  );
+  workers.set(name, id);
+  if (cron && hasSchedules) await boss.schedule(name, cron);
+}
+
+/** Starts pg-boss's workers and schedules, and the task that sends pushes. */
+export async function startJobs(ctx: Context, hasSchedules: boolean): Promise<Stoppable> {
+  const { boss, orm } = ctx.db;
+  await boss.start();
+  for (const name of Object.keys(JOBS) as JobName[]) await startWorker(ctx, name, hasSchedules);
+  for (const accountId of await accountsLackingVectors(orm))
+    await boss.send('embed-knowledge', { accountId });
+  if (hasSchedules) for (const name of ['check-connections', 'sweep']) await boss.send(name);
+  const notifier = repeat(ctx.log, NOTIFY_MS, () => notifyOwners(ctx));
+  return {
+    async stop() {
+      await notifier.stop();
+      await boss.stop({ timeout: 12 * SECOND });
+    },
+  };
+}

@@ -1,0 +1,172 @@
+import type { SendKind } from '@reply-agent/contract';
+import { HOUR } from '../clock.ts';
+import { accounts, sends, type AccountRow } from '../db/schema/index.ts';
+import {
+  budgetUse,
+  dueCandidates,
+  type BudgetUse,
+  type Candidate,
+  type Lane,
+} from '../repositories/sends.repository.ts';
+import { dmMeter } from '../rules/dm-limit.ts';
+import { checkGate, senderOf } from '../rules/gate.ts';
+import { sendingPause } from '../rules/pause.ts';
+import type { Ledger } from './ledger.ts';
+import { applyVerdict } from './outbox.ts';
+
+/** The kinds of send that have an hourly budget: its setting, and the column that says when it has room again. */
+export const BUDGETS = {
+  private_reply: { perHour: 'privateRepliesPerHour', roomAt: 'privateBudgetAt' },
+  public_reply: { perHour: 'publicRepliesPerHour', roomAt: 'publicBudgetAt' },
+} as const;
+
+/** The lanes worth reading: one that could only be told to wait is left alone. */
+function lanesOf(account: AccountRow, now: Date): Lane[] {
+  const lane = (kind: SendKind, only: Lane['only']): Lane => ({
+    accountId: account.id,
+    kind,
+    only,
+  });
+  if (sendingPause(account, now)) return [lane('dm', 'owner')];
+  const hasRoom = (roomAt: Date | null): boolean => !roomAt || roomAt <= now;
+  return [
+    lane('dm', null),
+    lane('private_reply', hasRoom(account.privateBudgetAt) ? null : 'live'),
+    ...(hasRoom(account.publicBudgetAt) ? [lane('public_reply', null)] : []),
+  ];
+}
+
+/** The hourly budgets during one batch, which must count its own claims. */
+class Budgets {
+  constructor(
+    private ledger: Ledger,
+    private uses: BudgetUse[],
+  ) {}
+
+  private useOf({ send }: Candidate): BudgetUse | null {
+    if (send.kind === 'dm' || send.source === 'live') return null;
+    let use = this.uses.find(
+      (each) => each.accountId === send.accountId && each.kind === send.kind,
+    );
+    if (!use)
+      this.uses.push(
+        (use = {
+          accountId: send.accountId,
+          kind: send.kind,
+          used: 0,
+          oldestMs: this.ledger.now.getTime(),
+        }),
+      );
+    return use;
+  }
+
+  hasRoom(candidate: Candidate): boolean {
+    const use = this.useOf(candidate);
+    return !use || use.used < this.ledger.ctx.config[BUDGETS[use.kind].perHour];
+  }
+
+  spend(candidate: Candidate): void {
+    const use = this.useOf(candidate);
+    if (use) use.used += 1;
+  }
+
+  /** Closes the lane until the oldest claim is an hour old. */
+  close(candidate: Candidate): void {
+    const use = this.useOf(candidate);
+    if (!use) return;
+    this.ledger.update(accounts, this.ledger.account(use.accountId), {
+      [BUDGETS[use.kind].roomAt]: new Date(use.oldestMs + HOUR),
+    });
+    this.ledger.touch(use.accountId);
+  }
+}
+
+function textOf({ send, draft, automationText }: Candidate): string | null {
+  return senderOf(send.source) === 'automation' ? automationText : (draft?.text ?? send.text);
+}
+
+function claim(ledger: Ledger, { send, hasHadNotice }: Candidate, text: string): void {
+  const account = ledger.account(send.accountId);
+  const hasNotice =
+    send.source === 'agent' && send.kind === 'dm' && account.noticeEnabled && !hasHadNotice;
+  ledger.update(sends, send, {
+    state: 'sending',
+    reason: null,
+    claimedAt: ledger.now,
+    attempts: send.attempts + 1,
+    hasNotice,
+    text: hasNotice ? `${text}\n\n${account.noticeText}` : text,
+  });
+}
+
+export interface Claims {
+  claimed: Candidate[];
+  /** Accounts whose line was not read to its end. */
+  unfinished: Set<string>;
+}
+
+/**
+ * Puts the locked accounts' due sends through the gate, and claims those that pass. `takeSlot` says
+ * whether a call can start at once: a claim that queued could reach Instagram after a switch-off.
+ */
+export async function claimDueSends(
+  ledger: Ledger,
+  perLane: number,
+  takeSlot: (accountId: string) => boolean,
+): Promise<Claims> {
+  const { now, tx } = ledger;
+  const candidates = await dueCandidates(
+    tx,
+    ledger.accounts.flatMap((account) => lanesOf(account, now)),
+    perLane,
+    now,
+  );
+  const budgeted = candidates
+    .filter(({ send }) => send.kind !== 'dm')
+    .map(({ send }) => send.accountId);
+  const budgets = new Budgets(
+    ledger,
+    budgeted.length > 0 ? await budgetUse(tx, [...new Set(budgeted)], now) : [],
+  );
+  const result: Claims = { claimed: [], unfinished: new Set() };
+  const servedPeople = new Set<string>();
+  const dealtWith = new Map<string, number>();
+
+  for (const candidate of candidates) {
+    const { send, person } = candidate;
+    // One DM and one public reply per person per batch: it keeps their order, and the query's counts stay true.
+    const turn = `${person.id} ${send.kind === 'public_reply'}`;
+    if (servedPeople.has(turn)) {
+      result.unfinished.add(send.accountId);
+      continue;
+    }
+    const account = ledger.account(send.accountId);
+    const text = textOf(candidate);
+    const verdict = checkGate({
+      ...candidate,
+      now,
+      account,
+      text,
+      confidence: candidate.draft?.confidence ?? 0,
+      meter: dmMeter(candidate.claims, account.dmLimitPerPerson, now),
+      hasBudget: budgets.hasRoom(candidate),
+    });
+    if (verdict.action === 'wait') {
+      budgets.close(candidate);
+      continue;
+    }
+    if (verdict.action === 'send' && text !== null) {
+      servedPeople.add(turn);
+      if (!takeSlot(account.id)) continue;
+      budgets.spend(candidate);
+      claim(ledger, candidate, text);
+      result.claimed.push(candidate);
+    } else applyVerdict(ledger, candidate, verdict);
+    dealtWith.set(account.id, (dealtWith.get(account.id) ?? 0) + 1);
+  }
+  for (const [accountId, count] of dealtWith)
+    if (count >= perLane) result.unfinished.add(accountId);
+  for (const accountId of result.unfinished)
+    if (!dealtWith.has(accountId)) result.unfinished.delete(accountId);
+  return result;
+}

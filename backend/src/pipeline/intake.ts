@@ -1,0 +1,13 @@
+import type { Context } from '../context.ts';
+import type { InstagramEvent } from '../instagram/types.ts';
+import { storeArrivals } from '../repositories/arrivals.repository.ts';
+import { groupCommit } from './group-commit.ts';
+
+/** Returns a function that resolves once events are durably stored, each at most once. */
+export function createIntake(ctx: Context): (events: InstagramEvent[]) => Promise<void> {
+  return groupCommit(async (deliveries: InstagramEvent[][]) => {
+    const accountIds = await storeArrivals(ctx.db.orm, deliveries.flat(), ctx.clock.now());
+    ctx.db.noteIntake();
+    if (accountIds.length > 0) ctx.bus.emit('arrivalsStored', accountIds);
+  });
+}

@@ -1,0 +1,61 @@
+import { LRUCache } from 'lru-cache';
+import type { Context } from '../context.ts';
+import type { AccountRow } from '../db/schema/index.ts';
+import { bindNextPostTriggers } from '../repositories/automations.repository.ts';
+import type { Arrival } from '../repositories/arrivals.repository.ts';
+import { savePosts } from '../repositories/content.repository.ts';
+import { accessFor } from './access.ts';
+import { withLedger, type Ledger } from './ledger.ts';
+import type { TriggerSet } from './trigger-match.ts';
+
+/** Fetches an account's newest posts, and binds the triggers that were waiting for one. */
+export async function syncPosts(ctx: Context, account: AccountRow): Promise<void> {
+  const media = await ctx.instagram.media(await accessFor(ctx, account));
+  await withLedger(ctx, [account.id], async (ledger) => {
+    await savePosts(ledger.tx, account.id, media);
+    await bindNextPostTriggers(ledger.tx, account.id);
+    ledger.touch(account.id);
+  });
+}
+
+/** Instagram announces no new post, so a comment on one that this process has not seen prompts a sync. */
+export class NewPostWatch {
+  private seen = new LRUCache<string, true>({ max: 20_000 });
+  /** Accounts whose arrivals wait for a sync, because a "next post" trigger may be about to bind. */
+  readonly syncing = new Map<string, Promise<void>>();
+
+  /** Returns the arrivals that can be decided now. */
+  sift(ledger: Ledger, arrivals: Arrival[], triggers: TriggerSet): Arrival[] {
+    const deferred = new Set(this.syncing.keys());
+    for (const { accountId, event } of arrivals) {
+      if (
+        event.type !== 'comment' ||
+        event.isLive ||
+        deferred.has(accountId) ||
+        this.seen.has(event.adMediaId ?? event.mediaId)
+      )
+        continue;
+      this.seen.set(event.adMediaId ?? event.mediaId, true);
+      if (triggers.awaitsPost(accountId)) {
+        deferred.add(accountId);
+        ledger.tx.afterCommit(() => this.syncNow(ledger.ctx, ledger.account(accountId)));
+      } else
+        ledger.enqueue('sync-posts', {
+          accountId,
+          mediaId: event.mediaId,
+          adMediaId: event.adMediaId,
+        });
+    }
+    return arrivals.filter((arrival) => !deferred.has(arrival.accountId));
+  }
+
+  private syncNow(ctx: Context, account: AccountRow): void {
+    const sync = syncPosts(ctx, account)
+      .catch((error: unknown) => ctx.log.warn({ err: error }, 'Could not sync posts'))
+      .then(() => {
+        this.syncing.delete(account.id);
+        ctx.bus.emit('arrivalsStored', [account.id]);
+      });
+    this.syncing.set(account.id, sync);
+  }
+}

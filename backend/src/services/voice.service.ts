@@ -1,0 +1,79 @@
+import { labelText } from '@reply-agent/agent';
+import type {
+  BrandVoice,
+  BrandVoiceFields,
+  Reason,
+  SandboxInput,
+  SandboxResult,
+} from '@reply-agent/contract';
+import type { Context } from '../context.ts';
+import { voices, type AccountRow } from '../db/schema/index.ts';
+import { writeDraft } from '../pipeline/drafter.ts';
+import { withLedger } from '../pipeline/ledger.ts';
+import { loadTriggers } from '../pipeline/trigger-match.ts';
+import { voiceOf } from '../repositories/knowledge.repository.ts';
+import { decideArrival, decideDraft } from '../rules/decide.ts';
+
+export async function getVoice(ctx: Context, accountId: string): Promise<BrandVoice> {
+  return {
+    ...(await voiceOf(ctx.db.orm, accountId)),
+    accountId,
+    writer: ctx.config.llm ? 'model_server' : 'built_in',
+  };
+}
+
+export async function updateVoice(
+  ctx: Context,
+  accountId: string,
+  change: Partial<BrandVoiceFields>,
+): Promise<BrandVoice> {
+  await withLedger(ctx, [accountId], async ({ tx }) => {
+    const voice = { ...(await voiceOf(tx, accountId)), ...change };
+    await tx
+      .insert(voices)
+      .values({ accountId, voice })
+      .onConflictDoUpdate({ target: voices.accountId, set: { voice } });
+  });
+  return getVoice(ctx, accountId);
+}
+
+/** What live traffic would get, from the same drafting and the same rules, with nothing sent or recorded. */
+export async function runSandbox(
+  ctx: Context,
+  account: AccountRow,
+  { text, channel }: SandboxInput,
+): Promise<SandboxResult> {
+  const labels = labelText(text);
+  const item = {
+    ...labels,
+    text,
+    kind: channel,
+    accountId: account.id,
+    mediaId: null,
+    isCatchUp: false,
+  };
+  const wasOff = !account.enabled;
+  const draft = await writeDraft(ctx, account, {
+    channel,
+    text,
+    username: null,
+    caption: null,
+    thread: [],
+  });
+  const hasTrigger = (await loadTriggers(ctx.db.orm, [account.id])).match(item) !== null;
+  const answer = (outcome: SandboxResult['outcome'], reason: Reason | null): SandboxResult => ({
+    ...labels,
+    ...draft,
+    outcome,
+    reason,
+  });
+
+  const first = decideArrival({ account, item, wasOff, hasTrigger, hasLiveDm: false });
+  if (first.action === 'command') return answer('skip', { code: first.command });
+  if (first.action !== 'draft')
+    return answer('skip', first.action === 'skip' ? first.reason : { code: 'trigger_answers' });
+  const second = decideDraft({ account, item, draft, wasOff, dm: null });
+  return second.action === 'post'
+    ? answer('post', null)
+    : answer(second.action === 'hold' ? 'review' : 'skip', second.reason);
+}
