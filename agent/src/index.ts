@@ -1,2 +1,7 @@
+export { createEngine } from './engine/engine.ts';
+export { labelText } from './labels/label-text.ts';
 export * from './limits.ts';
+export { entryFromAnswer, entryFromProduct, type Product } from './reading/entries.ts';
+export { createReader, type ReaderOptions } from './reading/reader.ts';
 export type * from './types.ts';
+export { DEFAULT_VOICE } from './writing/voice.ts';

@@ -1,0 +1,59 @@
+import type { Sentiment } from '@reply-agent/contract';
+import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
+import type { Labels } from '../types.ts';
+import type { Wording } from './features.ts';
+import { predict, type Weights } from './linear.ts';
+import { ABUSE, COMPLAINT, PURCHASE, QUESTION, SPAM } from './patterns.ts';
+
+/** The trained part of the labels. */
+export type LabelWeights = Record<'spam' | 'purchase' | 'positive' | 'negative', Weights>;
+
+const SPAM_AT = 0.6;
+const PURCHASE_AT = 0.55;
+const FEELING_AT = 0.36;
+const HOSTILE_EMOJI = 4;
+
+const obscenities = new RegExpMatcher({
+  ...englishDataset.build(),
+  ...englishRecommendedTransformers,
+});
+
+/** Only a match that starts a word counts, so that ordinary words which contain one pass. */
+function isObscene(text: string): boolean {
+  return (
+    text.includes('🖕') ||
+    obscenities
+      .getAllMatches(text)
+      .some(({ startIndex }) => !/\p{L}/u.test(text[startIndex - 1] ?? ''))
+  );
+}
+
+function sentimentOf(wording: Wording, weights: LabelWeights, isAsking: boolean): Sentiment {
+  const { positive, negative, emojiPositive, emojiNegative } = wording.valence;
+  if (emojiNegative > emojiPositive + positive) return 'negative';
+  if (emojiPositive > emojiNegative && negative === 0) return 'positive';
+  if (wording.words.length === 0 || (isAsking && positive + negative === 0)) return 'neutral';
+  const good = predict(weights.positive, wording.features);
+  const bad = predict(weights.negative, wording.features);
+  if (bad > good && bad >= FEELING_AT) return 'negative';
+  return good >= 0.5 ? 'positive' : 'neutral';
+}
+
+/** The labels that these weights give. Cross-validation passes its own. */
+export function classify(wording: Wording, weights: LabelWeights): Labels {
+  const { text, features, valence } = wording;
+  const plain = wording.words.join(' ');
+  const hasWords = plain !== '';
+  const isQuestion = /[?¿؟？]/.test(text) || QUESTION.test(plain);
+  const isComplaint = COMPLAINT.test(plain) || valence.emojiNegative >= HOSTILE_EMOJI;
+  const isSpam = SPAM.test(plain) || (hasWords && predict(weights.spam, features) >= SPAM_AT);
+  const wantsToBuy =
+    PURCHASE.test(plain) || (hasWords && predict(weights.purchase, features) >= PURCHASE_AT);
+  return {
+    sentiment: isComplaint ? 'negative' : sentimentOf(wording, weights, isQuestion || wantsToBuy),
+    purchaseIntent: wantsToBuy && !isSpam && !isComplaint,
+    flagged: isSpam || ABUSE.test(plain) || isObscene(text),
+    isComplaint,
+    isQuestion,
+  };
+}

@@ -1,0 +1,39 @@
+import { NEGATORS, isContentWord, withoutMentions, wordSet } from '../text/words.ts';
+import type { Labels } from '../types.ts';
+import { readWording } from './features.ts';
+import { isWarmWord } from './valence.ts';
+
+/** A message that needs no knowledge. `mixed` is warm, but says more than praise. */
+export type SmallTalk = 'praise' | 'emoji' | 'gratitude' | 'mixed' | 'greeting';
+
+const GREETING = /^(?:hi+|hello|hey|hiya|good (?:morning|afternoon|evening))(?: there| guys)?$/;
+const GRATITUDE = /\b(?:thanks?|thankyou|thx|ty|cheers)\b/;
+const ASKS_OR_OBJECTS = wordSet(`but though although however except if wish until unless need want
+  please pls plz help send tell give looking suggest recommend cancel return refund exchange change
+  waiting late again yet only used was`);
+const INTENSIFIERS = wordSet(`so much such absolutely totally super truly always look looks looking
+  work job post pic photo new most lot many keep simply well`);
+/** "Love this green dress" names the thing that it praises, and no more. */
+const MAX_OTHER_WORDS = 2;
+
+/** Which kind of small talk a message is, or null if it may need an answer. */
+export function smallTalkOf(text: string, labels: Labels): SmallTalk | null {
+  if (labels.flagged || labels.isComplaint) return null;
+  const { words, valence } = readWording(withoutMentions(text));
+  const plain = words.join(' ').replace(/\b(?:cant|cannot) wait\b/, 'excited');
+  if (GREETING.test(plain)) return 'greeting';
+  if (labels.isQuestion || labels.purchaseIntent || labels.sentiment !== 'positive') return null;
+  if (valence.negative + valence.emojiNegative > 0) return null;
+  if (plain === '') return valence.emojiPositive > 0 ? 'emoji' : null;
+
+  const said = plain.split(' ');
+  if (said.some((word) => ASKS_OR_OBJECTS.has(word) || NEGATORS.has(word))) return null;
+  const others = said.filter(
+    (word) => isContentWord(word) && !isWarmWord(word) && !INTENSIFIERS.has(word),
+  );
+  const isWarm = said.some(isWarmWord);
+  if (!isWarm && (others.length > 0 || valence.emojiPositive === 0)) return null;
+  if (others.length > MAX_OTHER_WORDS) return 'mixed';
+  if (GRATITUDE.test(plain)) return others.length === 0 ? 'gratitude' : 'mixed';
+  return 'praise';
+}

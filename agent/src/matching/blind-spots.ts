@@ -1,0 +1,128 @@
+import { sentences } from '../text/sentences.ts';
+import { isContentWord, missingFrom, NEGATORS, termOf, terms, tokens } from '../text/words.ts';
+import type { IndexedEntry, Phrasing } from './knowledge-index.ts';
+import { textOf } from './ranking.ts';
+
+/** What embeddings cannot see. Each one keeps a draft from posting. */
+export type BlindSpot = 'negation' | 'particular' | 'swap' | 'no_subject' | 'several_questions';
+
+export interface Comparison {
+  question: string;
+  /** The caption, or what the person said last. */
+  context: string;
+  entry: IndexedEntry;
+  phrasing: Phrasing;
+}
+
+/** What can be asked about any product. */
+export const ATTRIBUTES = terms('price size stock colour link material buy');
+
+function countryNames(): string[] {
+  const names = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
+  const letters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+  return letters.flatMap((first) => letters.flatMap((second) => names.of(first + second) ?? []));
+}
+
+function spaced(text: string): string {
+  return ` ${tokens(text).join(' ')} `;
+}
+
+const REGIONS = 'Europe EU Asia Africa England Scotland Wales Korea Turkey UAE Dubai Hawaii Alaska';
+const PLACES = [...new Set([...countryNames(), ...REGIONS.split(' '), 'Hong Kong'].map(spaced))];
+const EVERYWHERE = /\b(?:worldwide|(?:every|any|all) countr(?:y|ies)|(?:around|in) the world)\b/i;
+/** An entry that names one member of a family says nothing about the others. */
+const FAMILIES = [
+  'red blue green yellow black white pink purple orange brown grey navy beige gold silver',
+  'monday tuesday wednesday thursday friday saturday sunday',
+  'small medium large xs xl xxl',
+].map(terms);
+
+function isNegated(text: string): boolean {
+  const asked = text.replace(/\bor not?\b|\bif not\b|\bno\.|^no\b,/gi, '');
+  return tokens(asked).some((word) => NEGATORS.has(word));
+}
+
+function hasNumber(term: string): boolean {
+  return /\d/.test(term);
+}
+
+/** A place, colour, day, size or number that the entry does not speak of. */
+function namesOtherParticular({ question, entry, phrasing }: Comparison, said: string): boolean {
+  const [askedWords, saidWords] = [spaced(question), spaced(said)];
+  const isElsewhere = PLACES.some(
+    (place) => askedWords.includes(place) && !saidWords.includes(place),
+  );
+  if (isElsewhere && !EVERYWHERE.test(entry.answer)) return true;
+  const unsaid = missingFrom(terms(said), terms(question));
+  const own = [...terms(phrasing.text)];
+  if (unsaid.some(hasNumber) && own.some(hasNumber)) return true;
+  return FAMILIES.some(
+    (family) => unsaid.some((term) => family.has(term)) && own.some((term) => family.has(term)),
+  );
+}
+
+/** The words on either side of each content word that `others` lacks. */
+function slotsOf(text: string, isCounted: (term: string) => boolean): string[] {
+  const list = tokens(text);
+  return list.flatMap((word, at) => {
+    if (!isContentWord(word) || !isCounted(termOf(word))) return [];
+    const [before, after] = [list[at - 1], list[at + 1]];
+    return [
+      ...(before ? [`${termOf(before)} _`] : []),
+      ...(after && isContentWord(after) ? [`_ ${termOf(after)}`] : []),
+    ];
+  });
+}
+
+const CORE_SHARE = 0.6;
+
+/** The terms that most of an entry's phrasings share, and so name its subject. */
+function coreTerms({ entry, phrasing }: Comparison): Set<string> {
+  const all = entry.phrasings.slice(0, 30).map(({ text }) => terms(text));
+  const isCore = (term: string): boolean =>
+    all.filter((own) => own.has(term)).length >= CORE_SHARE * all.length;
+  return new Set([...terms(phrasing.text)].filter(isCore));
+}
+
+/** "The silk dress" where the entry has "the linen dress": another word in its subject's place. */
+function swapsSubject(comparison: Comparison, said: Set<string>): boolean {
+  const dropped = new Set(missingFrom(terms(comparison.question), coreTerms(comparison)));
+  const vacated = new Set(slotsOf(comparison.phrasing.text, (term) => dropped.has(term)));
+  return slotsOf(comparison.question, (term) => !said.has(term)).some((slot) => vacated.has(slot));
+}
+
+/**
+ * "How much is this?" where the entry is about one thing and nothing says that this is it. It goes
+ * by the entry's title, because an approved "how much?" was about the post that it was asked under.
+ */
+export function lacksSubject({ question, context, entry }: Comparison): boolean {
+  const asked = terms(question);
+  const points = /\b(?:this|these|that|those)\b/i.test(question) && entry.kind === 'row';
+  if (!points && (asked.size === 0 || missingFrom(ATTRIBUTES, asked).length > 0)) return false;
+  const subject = missingFrom(ATTRIBUTES, terms(entry.title));
+  return missingFrom(terms(`${question}\n${context}`), subject).length > 0;
+}
+
+function asksMore(question: string, said: Set<string>): boolean {
+  const parts = sentences(question.replace(/\?\s*/g, '?\n'))
+    .flatMap((part) =>
+      part.split(/\b(?:and|also) (?=(?:how|what|when|where|do|does|can|is|are) )/i),
+    )
+    .map(terms)
+    .filter((part) => part.size > 0);
+  const isAsking = /\?[^?]*\w[^?]*\?|\b(?:and|also) (?:how|what|when|where|do|does|can|is|are) /i;
+  return (
+    isAsking.test(question) && parts.some((part) => missingFrom(said, part).length * 2 >= part.size)
+  );
+}
+
+/** The first reason why a close match may still be the wrong answer. */
+export function findBlindSpot(comparison: Comparison): BlindSpot | null {
+  const { question, entry, phrasing } = comparison;
+  const said = textOf(entry, phrasing);
+  if (isNegated(question) !== isNegated(phrasing.text)) return 'negation';
+  if (namesOtherParticular(comparison, said)) return 'particular';
+  if (swapsSubject(comparison, terms(said))) return 'swap';
+  if (lacksSubject(comparison)) return 'no_subject';
+  return asksMore(question, terms(said)) ? 'several_questions' : null;
+}

@@ -1,0 +1,12 @@
+import { writeFileSync } from 'node:fs';
+import { dataFolder } from './support/data.ts';
+import { readLabelledTexts, trainLabels } from './support/label-training.ts';
+
+const weights = trainLabels(readLabelledTexts(dataFolder('train:labels')));
+writeFileSync(
+  new URL('../src/labels/weights.json', import.meta.url),
+  `${JSON.stringify(weights)}\n`,
+);
+for (const [label, own] of Object.entries(weights)) {
+  console.log(`${label}: ${Object.keys(own).length} weights`);
+}
