@@ -19,10 +19,15 @@ export function dataFolder(script: string): string {
   process.exit(2);
 }
 
-/** The `{"text", "label"}` lines of one file of a data set. */
-export function readRows(folder: string, set: string, part: 'faq' | 'dev'): Row[] {
-  const lines = readFileSync(join(folder, set, `${part}.jsonl`), 'utf8').split('\n');
+/** The `{"text", "label"}` lines of a file. */
+export function readLines(file: string | URL): Row[] {
+  const lines = readFileSync(file, 'utf8').split('\n');
   return lines.filter(Boolean).map((line) => JSON.parse(line) as Row);
+}
+
+/** One part of a public data set. */
+export function readRows(folder: string, set: string, part: 'faq' | 'dev'): Row[] {
+  return readLines(join(folder, set, `${part}.jsonl`));
 }
 
 /** A share as a percentage with one decimal. */
