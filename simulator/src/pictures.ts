@@ -96,7 +96,7 @@ export function picturePath(picture: string): string {
 
 /** Where a username's avatar is served; always the same one. */
 export function avatarPath(username: string): string {
-  return picturePath(pictureFor('', createHash('sha256').update(username).digest().readUInt16BE()));
+  return picturePath(pictureFor('', createHash('sha256').update(username).digest().readUInt32BE()));
 }
 
 /** Serves every picture, loadable from any origin as a CDN's would be. */

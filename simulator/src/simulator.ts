@@ -3,6 +3,7 @@ import fastify, { type FastifyInstance } from 'fastify';
 import { withSettings } from './control/conditions.ts';
 import { bindControls, serveControls, type Controls } from './control/controls.ts';
 import { serveGraph } from './graph/routes.ts';
+import { servePages } from './page/routes.ts';
 import { servePictures } from './pictures.ts';
 import { servePushRelay } from './push-relay.ts';
 import { Faults } from './world/faults.ts';
@@ -55,6 +56,7 @@ async function createServer(world: World): Promise<FastifyInstance> {
   });
   await server.register(formbody);
   await server.register(async (scope) => servePushRelay(scope, world.pushRelay));
+  await server.register(async (scope) => servePages(scope, world));
   serveGraph(server, world);
   serveControls(server, world);
   servePictures(server);
