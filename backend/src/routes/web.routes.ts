@@ -19,8 +19,6 @@ export async function webRoutes(app: FastifyInstance, ctx: Context): Promise<voi
         upgradeInsecureRequests: null,
       },
     },
-    // The OAuth popup hands its result to its opener.
-    crossOriginOpenerPolicy: false,
   });
 
   const { iosAppId, androidApp } = ctx.config;

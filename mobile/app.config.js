@@ -1,0 +1,41 @@
+const {
+  REPLY_AGENT_URL: apiUrl,
+  REPLY_AGENT_APP_ID: appId = 'example.replyagent',
+  EXPO_PROJECT_ID: projectId,
+  GOOGLE_SERVICES_FILE: googleServicesFile,
+} = process.env;
+const passkeyHost = apiUrl?.startsWith('https:') ? new URL(apiUrl).hostname : null;
+
+module.exports = {
+  name: 'Reply Agent',
+  slug: 'reply-agent',
+  version: '0.1.0',
+  scheme: 'replyagent',
+  icon: './public/icon-1024.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: passkeyHost ? [`webcredentials:${passkeyHost}`] : [],
+  },
+  android: {
+    package: appId,
+    googleServicesFile,
+    allowBackup: false,
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './public/icon-192.png' },
+  plugins: [
+    'expo-router',
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-web-browser',
+    'expo-font',
+    'expo-image',
+    'expo-notifications',
+  ],
+  extra: { apiUrl, ...(projectId && { eas: { projectId } }) },
+};

@@ -1,0 +1,69 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Txt } from '@/components/ui/Txt';
+
+interface ChipProps {
+  label: string;
+  isOn?: boolean;
+  icon?: IconName;
+  ariaLabel?: string;
+  onPress: () => unknown;
+}
+
+export function Chip({ label, isOn, icon, ariaLabel, onPress }: ChipProps): ReactElement {
+  const tone = isOn ? 'on-action' : 'ink-soft';
+  return (
+    <Pressable
+      role={isOn === undefined ? 'button' : 'checkbox'}
+      aria-checked={isOn}
+      aria-label={ariaLabel ?? label}
+      onPress={() => onPress()}
+      className="min-h-11 min-w-11 max-w-full justify-center active:opacity-60"
+    >
+      <View
+        className={`flex-row items-center justify-center gap-1 rounded-full px-3 py-1.5 ${isOn ? 'bg-action' : 'bg-incoming'}`}
+      >
+        <Txt size="label" tone={tone} className="shrink">
+          {label}
+        </Txt>
+        {icon && <Icon name={icon} size={14} color={tone} />}
+      </View>
+    </Pressable>
+  );
+}
+
+/** Chips in one row that scrolls sideways. */
+export function ChipRow({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="shrink grow-0"
+      contentContainerClassName="items-center gap-2"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+interface PillProps {
+  label: string;
+  icon?: IconName;
+  isAccent?: boolean;
+}
+
+/** A fact that is only shown. */
+export function Pill({ label, icon, isAccent }: PillProps): ReactElement {
+  const tone = isAccent ? 'action-ink' : 'ink-soft';
+  return (
+    <View
+      className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${isAccent ? 'bg-action-tint' : 'bg-canvas'}`}
+    >
+      {icon && <Icon name={icon} size={12} color={tone} />}
+      <Txt size="label" tone={tone}>
+        {label}
+      </Txt>
+    </View>
+  );
+}

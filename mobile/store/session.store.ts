@@ -1,0 +1,35 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { secureStorage } from '@/lib/secure-storage';
+import { newKey } from '@/utils/keys';
+
+interface SessionState {
+  token: string | null;
+  /** Which server a phone talks to. The web app talks to its own origin. */
+  serverUrl: string;
+  /** A secret by which the server knows this device at sign-in. */
+  deviceId: string;
+  accountId: string | null;
+}
+
+export const useSession = create<SessionState>()(
+  persist(
+    (): SessionState => ({
+      token: null,
+      accountId: null,
+      deviceId: newKey(),
+      serverUrl: String(Constants.expoConfig?.extra?.apiUrl ?? ''),
+    }),
+    { name: 'session', storage: createJSONStorage(() => secureStorage) },
+  ),
+);
+
+export function serverOrigin(): string {
+  return Platform.OS === 'web' ? window.location.origin : useSession.getState().serverUrl;
+}
+
+export function chooseAccount(accountId: string): void {
+  useSession.setState({ accountId });
+}
