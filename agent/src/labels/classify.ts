@@ -8,8 +8,9 @@ import { ABUSE, COMPLAINT, PURCHASE, QUESTION, SPAM } from './patterns.ts';
 /** The trained part of the labels. */
 export type LabelWeights = Record<'spam' | 'purchase' | 'positive' | 'negative', Weights>;
 
-const SPAM_AT = 0.6;
-const PURCHASE_AT = 0.55;
+/** A question is far more often a customer's than a spammer's. */
+const SPAM_AT = { question: 0.8, other: 0.35 };
+const PURCHASE_AT = 0.35;
 const FEELING_AT = 0.36;
 const HOSTILE_EMOJI = 4;
 
@@ -46,7 +47,8 @@ export function classify(wording: Wording, weights: LabelWeights): Labels {
   const hasWords = plain !== '';
   const isQuestion = /[?¿؟？]/.test(text) || QUESTION.test(plain);
   const isComplaint = COMPLAINT.test(plain) || valence.emojiNegative >= HOSTILE_EMOJI;
-  const isSpam = SPAM.test(plain) || (hasWords && predict(weights.spam, features) >= SPAM_AT);
+  const spamAt = isQuestion ? SPAM_AT.question : SPAM_AT.other;
+  const isSpam = SPAM.test(plain) || (hasWords && predict(weights.spam, features) >= spamAt);
   const wantsToBuy =
     PURCHASE.test(plain) || (hasWords && predict(weights.purchase, features) >= PURCHASE_AT);
   return {

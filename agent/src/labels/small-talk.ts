@@ -6,7 +6,13 @@ import { isWarmWord } from './valence.ts';
 /** A message that needs no knowledge. `mixed` is warm, but says more than praise. */
 export type SmallTalk = 'praise' | 'emoji' | 'gratitude' | 'mixed' | 'greeting';
 
-const GREETING = /^(?:hi+|hello|hey|hiya|good (?:morning|afternoon|evening))(?: there| guys)?$/;
+const GREETING =
+  /^(?:(?:hi+|hello|hey|hiya|good (?:morning|afternoon|evening)|there|guys|sir|madam|team)(?: |$))+$/;
+/** Warm words such as "useful" or "successful" are as often part of a question or a report. */
+const COMPLIMENT =
+  /\b(?:lov(?:e|ed|es|ely|ing)|luv|ador\w+|obsessed|beaut\w+|gorgeous|stunning|amazing|awesome|wonderful|fantastic|fab\w*|brilliant|incredible|excellent|perfect\w*|superb|great|best|nice|cute|pretty|cool|sweet|wow|fire|slay|iconic|dreamy|goals|yum\w*|deli(?:sh|cious)|congrat\w+|favou?rite|excited|elegant|(?:so|looks?|very) good|good (?:job|work|one))\b/;
+const ASKS_INDIRECTLY =
+  /. (?:what|which|how|where|when|who|why|any)\b|^(?:have|has) |\bfor (?!you\b)/;
 const GRATITUDE = /\b(?:thanks?|thankyou|thx|ty|cheers)\b/;
 const ASKS_OR_OBJECTS = wordSet(`but though although however except if wish until unless need want
   please pls plz help send tell give looking suggest recommend cancel return refund exchange change
@@ -31,9 +37,9 @@ export function smallTalkOf(text: string, labels: Labels): SmallTalk | null {
   const others = said.filter(
     (word) => isContentWord(word) && !isWarmWord(word) && !INTENSIFIERS.has(word),
   );
-  const isWarm = said.some(isWarmWord);
-  if (!isWarm && (others.length > 0 || valence.emojiPositive === 0)) return null;
+  if (!said.some(isWarmWord) && valence.emojiPositive === 0) return null;
   if (others.length > MAX_OTHER_WORDS) return 'mixed';
   if (GRATITUDE.test(plain)) return others.length === 0 ? 'gratitude' : 'mixed';
-  return 'praise';
+  const isCompliment = COMPLIMENT.test(plain) || (valence.emojiPositive > 0 && others.length === 0);
+  return isCompliment && !ASKS_INDIRECTLY.test(plain) ? 'praise' : 'mixed';
 }

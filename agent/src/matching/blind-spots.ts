@@ -37,9 +37,22 @@ const FAMILIES = [
   'small medium large xs xl xxl',
 ].map(terms);
 
+const PHRASINGS_SAMPLED = 30;
+
 function isNegated(text: string): boolean {
-  const asked = text.replace(/\bor not?\b|\bif not\b|\bno\.|^no\b,/gi, '');
+  const asked = text.replace(
+    /\b(?:or|if) not?\b|\bno(?:\.| ?\d)|^no,|\b(?:not sure|don.?t know)\b/gi,
+    '',
+  );
   return tokens(asked).some((word) => NEGATORS.has(word));
+}
+
+/** A plain question may match a negated phrasing, if the entry is mostly asked plainly. */
+function differsInNegation({ question, entry, phrasing }: Comparison): boolean {
+  if (isNegated(question)) return !isNegated(phrasing.text);
+  const sample = entry.phrasings.slice(0, PHRASINGS_SAMPLED);
+  const negated = sample.filter(({ text }) => isNegated(text));
+  return isNegated(phrasing.text) && negated.length * 2 >= sample.length;
 }
 
 function hasNumber(term: string): boolean {
@@ -61,7 +74,7 @@ function namesOtherParticular({ question, entry, phrasing }: Comparison, said: s
   );
 }
 
-/** The words on either side of each content word that `others` lacks. */
+/** The words on either side of each content word that is counted. */
 function slotsOf(text: string, isCounted: (term: string) => boolean): string[] {
   const list = tokens(text);
   return list.flatMap((word, at) => {
@@ -78,17 +91,31 @@ const CORE_SHARE = 0.6;
 
 /** The terms that most of an entry's phrasings share, and so name its subject. */
 function coreTerms({ entry, phrasing }: Comparison): Set<string> {
-  const all = entry.phrasings.slice(0, 30).map(({ text }) => terms(text));
+  const all = entry.phrasings.slice(0, PHRASINGS_SAMPLED).map(({ text }) => terms(text));
   const isCore = (term: string): boolean =>
     all.filter((own) => own.has(term)).length >= CORE_SHARE * all.length;
   return new Set([...terms(phrasing.text)].filter(isCore));
 }
 
-/** "The silk dress" where the entry has "the linen dress": another word in its subject's place. */
+/**
+ * Another word in the subject's place ("the silk dress" for "the linen dress"), or one that narrows
+ * it ("express shipping" for "shipping").
+ */
 function swapsSubject(comparison: Comparison, said: Set<string>): boolean {
-  const dropped = new Set(missingFrom(terms(comparison.question), coreTerms(comparison)));
-  const vacated = new Set(slotsOf(comparison.phrasing.text, (term) => dropped.has(term)));
-  return slotsOf(comparison.question, (term) => !said.has(term)).some((slot) => vacated.has(slot));
+  const core = coreTerms(comparison);
+  const dropped = missingFrom(terms(comparison.question), core);
+  const slots = new Set([
+    ...slotsOf(comparison.phrasing.text, (term) => dropped.includes(term)),
+    ...[...core].map((term) => `_ ${term}`),
+  ]);
+  const isMisspelt = (term: string): boolean =>
+    dropped.some(
+      (own) =>
+        own.length === term.length + 1 &&
+        [...own].some((_letter, at) => own.slice(0, at) + own.slice(at + 1) === term),
+    );
+  const isNew = (term: string): boolean => !said.has(term) && !isMisspelt(term);
+  return slotsOf(comparison.question, isNew).some((slot) => slots.has(slot));
 }
 
 /**
@@ -98,7 +125,9 @@ function swapsSubject(comparison: Comparison, said: Set<string>): boolean {
 export function lacksSubject({ question, context, entry }: Comparison): boolean {
   const asked = terms(question);
   const points = /\b(?:this|these|that|those)\b/i.test(question) && entry.kind === 'row';
-  if (!points && (asked.size === 0 || missingFrom(ATTRIBUTES, asked).length > 0)) return false;
+  const isBare =
+    missingFrom(ATTRIBUTES, asked).length === 0 && missingFrom(terms('buy'), asked).length > 0;
+  if (!points && !isBare) return false;
   const subject = missingFrom(ATTRIBUTES, terms(entry.title));
   return missingFrom(terms(`${question}\n${context}`), subject).length > 0;
 }
@@ -120,7 +149,7 @@ function asksMore(question: string, said: Set<string>): boolean {
 export function findBlindSpot(comparison: Comparison): BlindSpot | null {
   const { question, entry, phrasing } = comparison;
   const said = textOf(entry, phrasing);
-  if (isNegated(question) !== isNegated(phrasing.text)) return 'negation';
+  if (differsInNegation(comparison)) return 'negation';
   if (namesOtherParticular(comparison, said)) return 'particular';
   if (swapsSubject(comparison, terms(said))) return 'swap';
   if (lacksSubject(comparison)) return 'no_subject';

@@ -1,5 +1,5 @@
 import type { Features } from '../labels/linear.ts';
-import { isContentWord, terms, termOf, tokens } from '../text/words.ts';
+import { isContentWord, missingFrom, terms, termOf, tokens } from '../text/words.ts';
 import { dot } from './embedder.ts';
 import type { IndexedEntry, Phrasing, Shelf } from './knowledge-index.ts';
 
@@ -93,6 +93,11 @@ function shareIn(those: Set<string>, these: Set<string>, shelf: Shelf): number {
   return all.length === 0 ? 0.5 : weigh(all.filter((term) => those.has(term))) / weigh(all);
 }
 
+const ASKING_WORD = /\b(?:how (?:much|many|long)|how|when|where|why|who)\b/i;
+/** Tells what happened and asks for nothing: "my order is cancelled". */
+const REPORT =
+  /^(?!.*(?:\?|\b(?:how|what|when|where|why|which|can|want|need|please|not)\b)).*\b(?:got|had|was|(?:is|have|been|i) \w+ed|this is)\b/i;
+
 /** The evidence from which the confidence in the best candidate is worked out. */
 export function evidenceFor(
   best: Candidate,
@@ -104,15 +109,34 @@ export function evidenceFor(
   // Where entries are few, even an unrelated question is far ahead of its runner-up.
   const margin = Math.min(best.score - Math.max(rival?.score ?? 0, 0.25), 0.35);
   const depth = Math.log10(Math.min(best.entry.phrasings.length, 10));
+  const said = terms(textOf(best.entry, best.phrasing));
+  const unsaid = missingFrom(said, query.terms);
+  const rivals = ranked.filter(({ entry }) => entry.answer !== best.entry.answer);
+  const lead = (of: (candidate: Candidate) => number): number =>
+    3 * Math.min(of(best) - Math.max(0.25, ...rivals.map(of)), 0.35);
+  const rivalSays = new Set(rivals.slice(0, 3).flatMap((other) => [...terms(other.phrasing.text)]));
+  const asks = ASKING_WORD.exec(query.text)?.[0].toLowerCase();
   return new Map([
     ['#bias', 1],
+    ['closestLead', lead(({ closest }) => closest)],
+    ['spellingLead', lead(({ spelling }) => spelling)],
+    ['fieldLead', 3 * (best.score - Math.max(rivals[3]?.score ?? 0, 0.2))],
+    ['unsaidTerms', Math.log2(1 + unsaid.length)],
+    ['unsaidIfShallow', (1 - depth) * Math.min(unsaid.length, 2)],
+    ['closestIfShallow', (1 - depth) * best.closest],
+    ['rivalHasUnsaid', Number(unsaid.some((term) => rivalSays.has(term)))],
+    ['isReport', Number(REPORT.test(query.text) && !REPORT.test(best.phrasing.text))],
+    [
+      'asksOtherwise',
+      Number(asks !== undefined && !textOf(best.entry, best.phrasing).toLowerCase().includes(asks)),
+    ],
     ['closest', best.closest],
     ['centroid', best.centroid],
     ['spelling', best.spelling],
     ['margin', margin * 3],
     ['depth', depth],
     ['depthByMargin', depth * margin * 3],
-    ['questionCovered', shareIn(terms(textOf(best.entry, best.phrasing)), query.terms, shelf)],
+    ['questionCovered', shareIn(said, query.terms, shelf)],
     ['phrasingCovered', shareIn(query.terms, terms(best.phrasing.text), shelf)],
     ['length', Math.log10(1 + query.terms.size)],
   ]);

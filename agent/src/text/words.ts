@@ -42,7 +42,8 @@ const FILLER = wordSet(`a an the i im ive id me my mine we us our you u ur your 
   take go going come comes see show find use using offer provide sell carry accept possible able way
   wondering wonder quick question info information detail details item items product products thing
   things stuff ever even now currently usually normally right exactly again kind sort option options
-  looking interested love lovely beautiful gorgeous cute nice`);
+  looking interested love lovely beautiful gorgeous cute nice another different typical average
+  general instructions`);
 
 /** Words that shops and their customers use for one thing. The first names the group. */
 const SYNONYMS = `price cost pricing charge fee rate expensive pp
@@ -70,6 +71,7 @@ const SYNONYMS = `price cost pricing charge fee rate expensive pp
   change modify edit update
   book booking appointment reserve reservation
   kid child children
+  work collaborate collab
   uk britain
   usa america`;
 
@@ -88,6 +90,8 @@ const PHRASES: Record<string, string> = {
   'gift voucher': 'voucher',
   'gift vouchers': 'voucher',
   'pick up': 'pickup',
+  'how many': 'many',
+  'many days': 'long',
   'made of': 'material',
   'made from': 'material',
   'sold out': 'stock',

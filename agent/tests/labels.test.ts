@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { labelText } from '../src/index.ts';
+import { sample } from './support/shop.ts';
+
+test.each(['Price?', 'how much is this', 'Do you ship to Canada?', 'I need this!!', 'link pls'])(
+  'purchase intent: %s',
+  (text) => expect(labelText(text)).toMatchObject({ purchaseIntent: true, flagged: false }),
+);
+
+test.each(['Love this!', '😍😍', '🔥', 'so beautiful ❤️'])('praise: %s', (text) =>
+  expect(labelText(text)).toEqual({
+    sentiment: 'positive',
+    purchaseIntent: false,
+    flagged: false,
+    isComplaint: false,
+    isQuestion: false,
+  }),
+);
+
+test.each([
+  '🤮',
+  'My order arrived broken',
+  'Worst service ever, thanks for nothing',
+  'Great, three weeks and still no parcel',
+  'I want my money back',
+])('complaint: %s', (text) =>
+  expect(labelText(text)).toMatchObject({ sentiment: 'negative', isComplaint: true }),
+);
+
+test.each([
+  'Check out my channel and subscribe',
+  'Get 10k followers now, link in my bio',
+  'DM us for a collab',
+  'fuck you',
+  'you are an idiot',
+])('flagged: %s', (text) => expect(labelText(text).flagged).toBe(true));
+
+test('an ordinary shop question is neither a complaint nor flagged', () => {
+  const questions = sample('questions.jsonl')
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line).text as string);
+  const more = [
+    'What if it arrives damaged?',
+    'Do you deliver to Scunthorpe?',
+    'Is the cocktail dress in stock?',
+    'constructor __proto__',
+  ];
+  const marked = [...questions, ...more].filter(
+    (text) => labelText(text).flagged || labelText(text).isComplaint,
+  );
+  expect(marked).toEqual([]);
+});
