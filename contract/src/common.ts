@@ -41,13 +41,16 @@ export function byteLength(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
-/** Text that a person typed: trimmed, bounded, and free of NUL, which the database cannot hold. */
+/** Text that a person typed: trimmed, bounded, and free of what the database cannot hold. */
 export function typedText(maxChars: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(maxChars, `Use at most ${maxChars.toLocaleString('en')} characters.`)
-    .refine((text) => !text.includes('\0'), 'Remove the invisible NUL character.');
+    .refine(
+      (text) => !text.includes('\0') && !/\p{Surrogate}/u.test(text),
+      'Remove the broken or invisible character.',
+    );
 }
 
 export const ReplyText = typedText(LIMITS.replyChars).min(1, 'Write a reply first.');

@@ -92,14 +92,12 @@ export async function restore(db: Database, file: string, now: Date): Promise<vo
             `${file} is missing, damaged or not a Reply Agent backup. Nothing was restored.`,
           );
     });
-    await tx
-      .update(schema.accounts)
-      .set({
-        enabled: false,
-        switchedAt: now,
-        switchVersion: sql`switch_version + 1`,
-        sweptAt: now,
-      });
+    await tx.update(schema.accounts).set({
+      enabled: false,
+      switchedAt: now,
+      switchVersion: sql`switch_version + 1`,
+      sweptAt: now,
+    });
     await tx
       .update(schema.sends)
       .set({

@@ -23,11 +23,10 @@ export function skipItem(ledger: Ledger, item: ItemRow, reason: Reason): void {
 
 /** When an automatic reply to this item is due. */
 export function dueAtFor(ledger: Ledger, item: ItemRow): Date {
-  return replyDueAt(
-    item.receivedAt,
-    ledger.account(item.accountId).replyDelaySec,
-    ledger.ctx.random(),
-  );
+  // One person's DMs share their jitter, from the random end of their id, and so keep their order.
+  const random =
+    item.kind === 'dm' ? parseInt(item.subscriberId.slice(-4), 16) / 2 ** 16 : ledger.ctx.random();
+  return replyDueAt(item.receivedAt, ledger.account(item.accountId).replyDelaySec, random);
 }
 
 function applyCommand(ledger: Ledger, { item, person }: ItemWithPerson, command: Command): void {

@@ -66,7 +66,7 @@ export interface Lane {
   only: SendSource | null;
 }
 
-/** The first due sends of each lane, leaving out a DM while another to that person is on its way, or was written first and drew more jitter. */
+/** The first due sends of each lane, leaving out a DM while another to that person is on its way. */
 export function dueCandidates(
   db: Queryable,
   lanes: Lane[],
@@ -81,9 +81,6 @@ export function dueCandidates(
         and (l."only" is null or s.source = l."only")
         and (s.kind = 'public_reply' or not exists (select 1 from sends b
           where b.subscriber_id = s.subscriber_id and b.claimed_at is not null and b.state = 'sending' and b.kind <> 'public_reply' offset 0))
-        and (s.kind <> 'dm' or s.source = 'owner' or not exists (select 1 from sends b
-          where b.subscriber_id = s.subscriber_id and b.created_at <= s.created_at and b.id < s.id and b.state = 'waiting'
-            and b.kind = 'dm' and b.source = s.source and b.source in ('agent', 'trigger') and b.due_at > s.due_at offset 0))
       order by s.priority, s.due_at, s.id limit ${perLane}) w))`;
   return selectOutgoing<Omit<Candidate, keyof Outgoing>>(db, due, {
     automationText,

@@ -1,7 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { freePort } from '../../src/main/free-port.ts';
 import { distPath } from '../../src/paths.ts';
-import { freePort } from './world.ts';
 
 const BIN = distPath('bin', 'reply-agent.js');
 

@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { startSimulator } from '@reply-agent/simulator';
 import { JOBS } from '../../src/jobs/index.ts';
 import { startApp } from '../../src/main/app.ts';
 import { drainApp } from '../../src/main/drain.ts';
+import { freePort } from '../../src/main/free-port.ts';
 import { createLog } from '../../src/main/log.ts';
 import { readConfig } from '../../src/main/settings.ts';
 import { FAQ, newShop, newUser } from './owner.ts';
@@ -14,14 +13,6 @@ export const META = {
   appSecret: 'sample-app-secret',
   configId: '200000000000002',
 };
-
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** The settings that point a server at the simulator. */
 export function simulatorEnv(url) {
