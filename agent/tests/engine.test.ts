@@ -101,6 +101,8 @@ describe('blind spots never post', () => {
     ['a size not listed', 'shop', 'does the blue wrap dress come in XXL?'],
     ['wrong country', 'tiny', 'Do you ship to Mexico?'],
     ['wrong country', 'shop', 'Do you ship internationally to Japan?'],
+    ['an added condition', 'tiny', 'Do you ship to Canada for free?'],
+    ['the other direction', 'tiny', 'Do you ship from Canada?'],
     ['wrong city', 'tiny', 'do you ship to lagos'],
     ['a narrower subject', 'shop', 'how much does express shipping cost?'],
     ['no product known', 'tiny', 'how much is this?'],

@@ -46,6 +46,8 @@ describe('the built-in writer', () => {
     'Love it but it fell apart',
     'Great, still waiting 😍',
     'not good',
+    'Cool, a hole on day one',
+    'RIP beautiful girl',
     'Its good for what',
     'Payment is successful',
     'Do you sell hats?',

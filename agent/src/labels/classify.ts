@@ -10,7 +10,7 @@ export type LabelWeights = Record<'spam' | 'purchase' | 'positive' | 'negative',
 
 /** A question is far more often a customer's than a spammer's. */
 const SPAM_AT = { question: 0.8, other: 0.35 };
-const PURCHASE_AT = 0.35;
+const PURCHASE_AT = 0.42;
 const FEELING_AT = 0.36;
 const HOSTILE_EMOJI = 4;
 

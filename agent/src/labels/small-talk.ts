@@ -12,15 +12,27 @@ const GREETING =
 const COMPLIMENT =
   /\b(?:lov(?:e|ed|es|ely|ing)|luv|ador\w+|obsessed|beaut\w+|gorgeous|stunning|amazing|awesome|wonderful|fantastic|fab\w*|brilliant|incredible|excellent|perfect\w*|superb|great|best|nice|cute|pretty|cool|sweet|wow|fire|slay|iconic|dreamy|goals|yum\w*|deli(?:sh|cious)|congrat\w+|favou?rite|excited|elegant|(?:so|looks?|very) good|good (?:job|work|one))\b/;
 const ASKS_INDIRECTLY =
-  /. (?:what|which|how|where|when|who|why|any)\b|^(?:have|has) |\bfor (?!you\b)/;
+  /. (?:what(?! an? )|which|how|where|when|who|why|any)\b|^(?:have|has) |\bfor (?!you\b)/;
 const GRATITUDE = /\b(?:thanks?|thankyou|thx|ty|cheers)\b/;
 const ASKS_OR_OBJECTS = wordSet(`but though although however except if wish until unless need want
   please pls plz help send tell give looking suggest recommend cancel return refund exchange change
-  waiting late again yet only used was`);
+  waiting late again yet only used was rip`);
 const INTENSIFIERS = wordSet(`so much such absolutely totally super truly always look looks looking
   work job post pic photo new most lot many keep simply well`);
 /** "Love this green dress" names the thing that it praises, and no more. */
 const MAX_OTHER_WORDS = 2;
+
+function namesSomething(word: string): boolean {
+  return isContentWord(word) && !isWarmWord(word) && !INTENSIFIERS.has(word);
+}
+
+/** "Cool, a hole on day one": a clause with a subject of its own and no warmth may be sarcasm. */
+function hasColdClause(text: string): boolean {
+  return text
+    .split(/[,.!;:…\n]| [-–—] /)
+    .map((clause) => readWording(clause).words)
+    .some((clause) => clause.some(namesSomething) && !clause.some(isWarmWord));
+}
 
 /** Which kind of small talk a message is, or null if it may need an answer. */
 export function smallTalkOf(text: string, labels: Labels): SmallTalk | null {
@@ -34,11 +46,9 @@ export function smallTalkOf(text: string, labels: Labels): SmallTalk | null {
 
   const said = plain.split(' ');
   if (said.some((word) => ASKS_OR_OBJECTS.has(word) || NEGATORS.has(word))) return null;
-  const others = said.filter(
-    (word) => isContentWord(word) && !isWarmWord(word) && !INTENSIFIERS.has(word),
-  );
+  const others = said.filter(namesSomething);
   if (!said.some(isWarmWord) && valence.emojiPositive === 0) return null;
-  if (others.length > MAX_OTHER_WORDS) return 'mixed';
+  if (others.length > MAX_OTHER_WORDS || hasColdClause(withoutMentions(text))) return 'mixed';
   if (GRATITUDE.test(plain)) return others.length === 0 ? 'gratitude' : 'mixed';
   const isCompliment = COMPLIMENT.test(plain) || (valence.emojiPositive > 0 && others.length === 0);
   return isCompliment && !ASKS_INDIRECTLY.test(plain) ? 'praise' : 'mixed';

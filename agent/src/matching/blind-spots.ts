@@ -4,7 +4,8 @@ import type { IndexedEntry, Phrasing } from './knowledge-index.ts';
 import { textOf } from './ranking.ts';
 
 /** What embeddings cannot see. Each one keeps a draft from posting. */
-export type BlindSpot = 'negation' | 'particular' | 'swap' | 'no_subject' | 'several_questions';
+export type BlindSpot =
+  'negation' | 'particular' | 'swap' | 'condition' | 'no_subject' | 'several_questions';
 
 export interface Comparison {
   question: string;
@@ -16,6 +17,9 @@ export interface Comparison {
 
 /** What can be asked about any product. */
 export const ATTRIBUTES = terms('price size stock colour link material buy');
+
+const BUYING = terms('buy');
+const CAN_BE_HAD = terms('available buy');
 
 function countryNames(): string[] {
   const names = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
@@ -62,9 +66,9 @@ function hasNumber(term: string): boolean {
 /** A place, colour, day, size or number that the entry does not speak of. */
 function namesOtherParticular({ question, entry, phrasing }: Comparison, said: string): boolean {
   const [askedWords, saidWords] = [spaced(question), spaced(said)];
-  const isElsewhere = PLACES.some(
-    (place) => askedWords.includes(place) && !saidWords.includes(place),
-  );
+  const isUnsaid = (phrase: string): boolean =>
+    askedWords.includes(phrase) && !saidWords.includes(phrase);
+  const isElsewhere = PLACES.some((place) => isUnsaid(place) || isUnsaid(` from${place}`));
   if (isElsewhere && !EVERYWHERE.test(entry.answer)) return true;
   const unsaid = missingFrom(terms(said), terms(question));
   const own = [...terms(phrasing.text)];
@@ -126,10 +130,18 @@ export function lacksSubject({ question, context, entry }: Comparison): boolean 
   const asked = terms(question);
   const points = /\b(?:this|these|that|those)\b/i.test(question) && entry.kind === 'row';
   const isBare =
-    missingFrom(ATTRIBUTES, asked).length === 0 && missingFrom(terms('buy'), asked).length > 0;
+    missingFrom(ATTRIBUTES, asked).length === 0 && missingFrom(BUYING, asked).length > 0;
   if (!points && !isBare) return false;
   const subject = missingFrom(ATTRIBUTES, terms(entry.title));
   return missingFrom(terms(`${question}\n${context}`), subject).length > 0;
+}
+
+/** "Do you ship to Canada for free?": the entry's "Yes" would agree to more than it was asked. */
+function addsCondition({ question, entry, phrasing }: Comparison, said: Set<string>): boolean {
+  if (!/^(?:yes|yep|sure|of course|absolutely|we do)\b/i.test(entry.answer)) return false;
+  const asked = terms(question);
+  const isSameQuestion = missingFrom(asked, terms(phrasing.text)).length === 0;
+  return isSameQuestion && missingFrom(said, missingFrom(CAN_BE_HAD, asked)).length > 0;
 }
 
 function asksMore(question: string, said: Set<string>): boolean {
@@ -152,6 +164,7 @@ export function findBlindSpot(comparison: Comparison): BlindSpot | null {
   if (differsInNegation(comparison)) return 'negation';
   if (namesOtherParticular(comparison, said)) return 'particular';
   if (swapsSubject(comparison, terms(said))) return 'swap';
+  if (addsCondition(comparison, terms(said))) return 'condition';
   if (lacksSubject(comparison)) return 'no_subject';
   return asksMore(question, terms(said)) ? 'several_questions' : null;
 }

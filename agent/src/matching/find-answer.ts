@@ -6,7 +6,7 @@ import fitted from './confidence.json' with { type: 'json' };
 import type { Embed } from './embedder.ts';
 import type { IndexedEntry, KnowledgeIndex, Phrasing, Shelf } from './knowledge-index.ts';
 import { isForeign } from './language.ts';
-import { evidenceFor, rank, type Candidate, type Query } from './ranking.ts';
+import { evidenceFor, isRestatement, rank, type Candidate, type Query } from './ranking.ts';
 import { answerFromRow, matchRow } from './row-match.ts';
 
 export interface Question {
@@ -40,6 +40,7 @@ interface Match {
 export type Calibrate = (evidence: Features) => number;
 
 const VERBATIM = 97;
+const RESTATED = 80;
 /** Below the default threshold, as is the most that a passage can reach. */
 const BLIND_SPOT_CAP = 45;
 const PASSAGE_CAP = 65;
@@ -75,10 +76,9 @@ function matchFaq(
 ): Match | null {
   const [best] = ranked;
   if (!best) return null;
-  const confidence = Math.min(
-    VERBATIM - 1,
-    100 * calibrate(evidenceFor(best, ranked, query, shelf)),
-  );
+  const estimate = 100 * calibrate(evidenceFor(best, ranked, query, shelf));
+  const floor = isRestatement(best, ranked, query) ? RESTATED : 0;
+  const confidence = Math.min(VERBATIM - 1, Math.max(estimate, floor));
   const isBlind =
     confidence > BLIND_SPOT_CAP && findBlindSpot({ question: query.text, context, ...best });
   return { ...best, confidence: isBlind ? BLIND_SPOT_CAP : confidence };

@@ -93,7 +93,9 @@ function shareIn(those: Set<string>, these: Set<string>, shelf: Shelf): number {
   return all.length === 0 ? 0.5 : weigh(all.filter((term) => those.has(term))) / weigh(all);
 }
 
-const ASKING_WORD = /\b(?:how (?:much|many|long)|how|when|where|why|who)\b/i;
+/** Where entries are few, even an unrelated question is far ahead of its runner-up. */
+const RIVAL_FLOOR = 0.25;
+const MAX_LEAD = 0.35;
 /** Tells what happened and asks for nothing: "my order is cancelled". */
 const REPORT =
   /^(?!.*(?:\?|\b(?:how|what|when|where|why|which|can|want|need|please|not)\b)).*\b(?:got|had|was|(?:is|have|been|i) \w+ed|this is)\b/i;
@@ -105,39 +107,53 @@ export function evidenceFor(
   query: Query,
   shelf: Shelf,
 ): Features {
-  const rival = ranked.find(({ entry }) => entry.answer !== best.entry.answer);
-  // Where entries are few, even an unrelated question is far ahead of its runner-up.
-  const margin = Math.min(best.score - Math.max(rival?.score ?? 0, 0.25), 0.35);
-  const depth = Math.log10(Math.min(best.entry.phrasings.length, 10));
-  const said = terms(textOf(best.entry, best.phrasing));
-  const unsaid = missingFrom(said, query.terms);
-  const rivals = ranked.filter(({ entry }) => entry.answer !== best.entry.answer);
+  const { entry, phrasing } = best;
+  const rivals = ranked.filter((other) => other.entry.answer !== entry.answer);
   const lead = (of: (candidate: Candidate) => number): number =>
-    3 * Math.min(of(best) - Math.max(0.25, ...rivals.map(of)), 0.35);
-  const rivalSays = new Set(rivals.slice(0, 3).flatMap((other) => [...terms(other.phrasing.text)]));
-  const asks = ASKING_WORD.exec(query.text)?.[0].toLowerCase();
+    3 * Math.min(of(best) - Math.max(RIVAL_FLOOR, ...rivals.map(of)), MAX_LEAD);
+  const margin = lead(({ score }) => score);
+  // From 0 for an entry with one phrasing to 1 for ten or more.
+  const depth = Math.log10(Math.min(entry.phrasings.length, 10));
+  const said = terms(textOf(entry, phrasing));
   return new Map([
     ['#bias', 1],
+    ['closest', best.closest],
+    ['closestIfShallow', (1 - depth) * best.closest],
+    ['centroid', best.centroid],
+    ['spelling', best.spelling],
+    ['margin', margin],
     ['closestLead', lead(({ closest }) => closest)],
     ['spellingLead', lead(({ spelling }) => spelling)],
     ['fieldLead', 3 * (best.score - Math.max(rivals[3]?.score ?? 0, 0.2))],
-    ['unsaidTerms', Math.log2(1 + unsaid.length)],
-    ['unsaidIfShallow', (1 - depth) * Math.min(unsaid.length, 2)],
-    ['closestIfShallow', (1 - depth) * best.closest],
-    ['rivalHasUnsaid', Number(unsaid.some((term) => rivalSays.has(term)))],
-    ['isReport', Number(REPORT.test(query.text) && !REPORT.test(best.phrasing.text))],
-    [
-      'asksOtherwise',
-      Number(asks !== undefined && !textOf(best.entry, best.phrasing).toLowerCase().includes(asks)),
-    ],
-    ['closest', best.closest],
-    ['centroid', best.centroid],
-    ['spelling', best.spelling],
-    ['margin', margin * 3],
     ['depth', depth],
-    ['depthByMargin', depth * margin * 3],
+    ['depthByMargin', depth * margin],
     ['questionCovered', shareIn(said, query.terms, shelf)],
-    ['phrasingCovered', shareIn(query.terms, terms(best.phrasing.text), shelf)],
+    ['phrasingCovered', shareIn(query.terms, terms(phrasing.text), shelf)],
     ['length', Math.log10(1 + query.terms.size)],
+    ['unsaidTerms', Math.log2(1 + missingFrom(said, query.terms).length)],
+    ['isReport', Number(REPORT.test(query.text) && !REPORT.test(phrasing.text))],
   ]);
+}
+
+const RESTATED = { closest: 0.7, lead: 0.12 };
+
+function askingWords(text: string): string {
+  return tokens(text)
+    .filter((word) => /^(?:when|where|why|who)$/.test(word))
+    .join();
+}
+
+/** Whether a question is the best phrasing over again, apart from filler, word order and synonyms. */
+export function isRestatement(best: Candidate, ranked: Candidate[], query: Query): boolean {
+  const own = terms(best.phrasing.text);
+  const rival = ranked.find(({ entry }) => entry.answer !== best.entry.answer);
+  return (
+    own.size > 0 &&
+    own.size === query.terms.size &&
+    missingFrom(own, query.terms).length === 0 &&
+    askingWords(query.text) === askingWords(best.phrasing.text) &&
+    !REPORT.test(query.text) &&
+    best.closest >= RESTATED.closest &&
+    best.score - (rival?.score ?? 0) >= RESTATED.lead
+  );
 }

@@ -32,7 +32,8 @@ export function csvEntries(fileText: string): Entry[] {
   const delimiter = findDelimiter(text);
   if (delimiter === null) return plainTextEntries(text.replace(/^"|"$/gm, ''));
 
-  const padding = new RegExp(`(?<="[${delimiter}]|^) +(?=")`, 'gm');
+  // A space before an opening quote would hide it from the parser.
+  const padding = new RegExp(`(?<=[${delimiter}]|^) (?="(?!"))`, 'gm');
   const { data, errors } = Papa.parse<string[]>(text.replace(padding, ''), { delimiter });
   const [error] = errors;
   if (error) throw new Unreadable('file_unclosed_quote', { row: (error.row ?? 0) + 1 });

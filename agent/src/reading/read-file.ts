@@ -18,7 +18,7 @@ function decode(buffer: Buffer, type: FileType): string {
   if (text === null || NOT_TEXT.test(text)) {
     throw new Unreadable('file_damaged', { type: type.toUpperCase() });
   }
-  return text.normalize().replace(/\r+\n?/g, '\n');
+  return text.normalize().replace(/\r\r\n|\r\n?/g, '\n');
 }
 
 async function entriesOf(buffer: Buffer, type: FileType): Promise<Entry[]> {

@@ -97,7 +97,7 @@ function rowEntries(header: string[], rows: TableRow[]): Entry[] {
 
 /** The entries of a table: an FAQ if it has questions and answers, and otherwise one for each row. */
 export function tableEntries(allRows: TableRow[]): Entry[] {
-  const rows = allRows.filter((row) => row.cells.some((cell) => tidy(cell) !== ''));
+  const rows = allRows.filter((row) => row.cells.some((cell) => /[\p{L}\p{N}]/u.test(cell)));
   const table = rows.slice(findStart(rows));
   const first = table[0]?.cells ?? [];
   const isData = first.some((cell) => /\?\s*$/.test(cell) && words(cell).length > 2);

@@ -76,7 +76,12 @@ export function wouldPost(
 export const ALWAYS_SURE: Weights = { '#bias': 10 };
 
 /** How many right answers one wrong post outweighs. It makes the confidence err on the low side. */
-const COST_OF_WRONG = 2;
+const COST_OF_WRONG = { manyPhrasings: 1.8, onePhrasing: 4 };
+
+function costOf({ isRight, set }: Outcome): number {
+  if (isRight) return 1;
+  return set.phrasing === null ? COST_OF_WRONG.manyPhrasings : COST_OF_WRONG.onePhrasing;
+}
 
 /** Fits the confidence to outcomes under `ALWAYS_SURE`. Each set counts the same, whatever its size. */
 export function fitConfidence(outcomes: Outcome[]): Weights {
@@ -87,9 +92,7 @@ export function fitConfidence(outcomes: Outcome[]): Weights {
   const examples = judged.map((outcome) => ({
     features: outcome.evidence as Features,
     isPositive: outcome.isRight,
-    weight:
-      (outcome.isRight ? 1 : COST_OF_WRONG) *
-      (200 / Math.max(200, sizes.get(groupOf(outcome)) ?? 0)),
+    weight: costOf(outcome) * (200 / Math.max(200, sizes.get(groupOf(outcome)) ?? 0)),
   }));
-  return fitLogistic(examples, { epochs: 150, decay: 0.02, minExamples: 1, minWeight: 0 });
+  return fitLogistic(examples, { epochs: 80, decay: 0.3, minExamples: 1, minWeight: 0 });
 }
