@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { classify } from '../../src/labels/classify.ts';
 import type { Labels } from '../../src/types.ts';
 import { percent, printTable } from './data.ts';
@@ -7,7 +8,6 @@ import {
   type Corpus,
   type LabelledText,
 } from './label-training.ts';
-import { createHash } from 'node:crypto';
 
 type Judged = LabelledText & { labels: Labels };
 
