@@ -89,13 +89,11 @@ for (const [colorScheme, width] of [
       await expect(page.getByRole('main')).toBeVisible();
       await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
       if (process.env.SCREENSHOTS)
-        await page
-          .waitForTimeout(400)
-          .then(() =>
-            page.screenshot({
-              path: `${process.env.SCREENSHOTS}/${colorScheme}-${String(index).padStart(2, '0')}.png`,
-            }),
-          );
+        await page.waitForTimeout(400).then(() =>
+          page.screenshot({
+            path: `${process.env.SCREENSHOTS}/${colorScheme}-${String(index).padStart(2, '0')}.png`,
+          }),
+        );
       const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
         .options({ resultTypes: ['violations'] })

@@ -6,7 +6,6 @@ export { PASSWORD, QUESTIONS } from '../backend/tests/support/owner.ts';
 
 export const test = base.extend({
   world: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures wanted from this pattern.
     async ({}, provide) => {
       const world = await startWorld({ isClockRunning: true });
       await provide(world);
@@ -54,7 +53,7 @@ export const card = (page, text) => cards(page).filter({ hasText: text });
 
 /** Presses a card's button once the queue is still: a tap just after a card has moved is ignored. */
 export async function press(page, text, name) {
-  await page.waitForTimeout(500);
+  await page.waitForTimeout(400);
   await button(card(page, text), name).click();
 }
 

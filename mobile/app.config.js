@@ -1,9 +1,7 @@
-const {
-  REPLY_AGENT_URL: apiUrl,
-  REPLY_AGENT_APP_ID: appId = 'example.replyagent',
-  EXPO_PROJECT_ID: projectId,
-  GOOGLE_SERVICES_FILE: googleServicesFile,
-} = process.env;
+const apiUrl = process.env.REPLY_AGENT_URL;
+const appId = process.env.REPLY_AGENT_APP_ID ?? 'example.replyagent';
+const projectId = process.env.EXPO_PROJECT_ID;
+const googleServicesFile = process.env.GOOGLE_SERVICES_FILE;
 const passkeyHost = apiUrl?.startsWith('https:') ? new URL(apiUrl).hostname : null;
 
 module.exports = {

@@ -129,7 +129,10 @@ describe('the limit', () => {
 describe('what a person asks of the agent', () => {
   test('a repeated question gets one answer, and only the first DM carries the notice', async () => {
     const owner = await world.newOwner({ hasFaq: true, mode: 'auto', noticeText: 'I am a bot.' });
-    for (const text of [SHIPPING, SHIPPING, HOURS]) owner.dm(text) && (await world.advance(SECOND));
+    for (const text of [SHIPPING, SHIPPING, HOURS]) {
+      owner.dm(text);
+      await world.advance(SECOND);
+    }
     await world.advance(MINUTE);
     expect(
       owner.delivered().map(({ text }) => [text.includes('Canada'), text.endsWith('I am a bot.')]),
@@ -157,8 +160,10 @@ describe('what a person asks of the agent', () => {
 
   test('asking for a human pauses the AI there', async () => {
     const owner = await world.newOwner({ hasFaq: true, mode: 'auto' });
-    for (const text of ['human please', DISHWASHER])
-      owner.dm(text) && (await world.advance(MINUTE));
+    for (const text of ['human please', DISHWASHER]) {
+      owner.dm(text);
+      await world.advance(MINUTE);
+    }
     expect(await owner.drafts()).toMatchObject([{ heldReason: 'conversation_paused' }]);
     expect(owner.requests()).toEqual([]);
   });

@@ -4,7 +4,7 @@ import { startSimulator } from '@reply-agent/simulator';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { DAY, HOUR } from '../src/clock.ts';
 import { openDatabase } from '../src/db/database.ts';
-import { createUpkeep } from '../src/db/upkeep.ts';
+import { runUpkeep } from '../src/db/upkeep.ts';
 import { createClient } from '../src/main/client.ts';
 import { createLog } from '../src/main/log.ts';
 import { readConfig } from '../src/main/settings.ts';
@@ -146,9 +146,9 @@ describe.runIf(!postgresUrl)('the embedded database', () => {
     await world.sql(
       `create table churn as select n, repeat('x', 200) as pad from generate_series(1, 2000) n`,
     );
-    const [before, upkeep] = [embedded.syncCount(), createUpkeep(pool)];
+    const before = embedded.syncCount();
     for (let round = 0; round < 20; round += 1)
-      await world.sql('update churn set n = n + 1').then(upkeep);
+      await world.sql('update churn set n = n + 1').then(() => runUpkeep(pool));
     expect(embedded.syncCount() - before).toBeGreaterThanOrEqual(20);
     expect(
       (await world.sql(`select pg_relation_size('churn')::int as bytes`))[0].bytes,

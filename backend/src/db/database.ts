@@ -11,7 +11,7 @@ import { distPath } from '../paths.ts';
 import { repeat } from '../repeat.ts';
 import { openEmbedded, type Embedded } from './embedded.ts';
 import { createBoss, type JobName, type JobPayloads } from './jobs.ts';
-import { createUpkeep } from './upkeep.ts';
+import { runUpkeep } from './upkeep.ts';
 
 export type Queryable = Omit<NodePgDatabase, 'transaction'>;
 
@@ -92,7 +92,7 @@ export async function openDatabase(
     : await openEmbedded(config.dataDir, options.canBeGuest ?? false);
   const pool = createPool(config, embedded, log);
   if (embedded?.isHost !== false) await migrateUnderLock(pool);
-  const upkeep = embedded?.isHost ? repeat(log, UPKEEP_MS, createUpkeep(pool)) : null;
+  const upkeep = embedded?.isHost ? repeat(log, UPKEEP_MS, () => runUpkeep(pool)) : null;
   const boss = createBoss(pool, embedded !== null, log);
   const workers = new Map<JobName, string>();
   // Drizzle works out column names once per instance, so each connection keeps its own.

@@ -61,7 +61,9 @@ export async function startApp(config: Config, options: AppOptions = {}): Promis
   const pipeline = startPipeline(ctx);
   async function stop(): Promise<void> {
     await realtime.stop();
-    await server.close();
+    // A connection that was busy when closing began would otherwise linger for its whole keep-alive time.
+    const sweeper = setInterval(() => server.server.closeIdleConnections(), 50);
+    await server.close().finally(() => clearInterval(sweeper));
     await pipeline.stop();
     await jobs.stop();
     await Promise.all([ctx.agent.engine.close(), ctx.agent.reader.close(), ctx.instagram.close()]);

@@ -30,14 +30,19 @@ export function simulatorEnv(url) {
 }
 
 /** The real server, database and simulator on loopback. The clock stands still unless `isClockRunning`. */
-export async function startWorld({ env = {}, simulator = {}, isClockRunning = false } = {}) {
+export async function startWorld({
+  env = {},
+  simulator = {},
+  isClockRunning = false,
+  isPostgres = undefined,
+} = {}) {
   const startedAt = Math.floor(Date.now() / 1000) * 1000;
   let offset = 0;
   const clock = { now: () => new Date((isClockRunning ? Date.now() : startedAt) + offset) };
   const logs = [];
   const log = createLog('info', { write: (line) => logs.push(line) });
   const [database, port, instagram] = await Promise.all([
-    freshDatabase(),
+    freshDatabase(isPostgres),
     freePort(),
     startSimulator({ ...META, clock, ...simulator }),
   ]);

@@ -21,7 +21,7 @@ export function SentimentPie({ sentiment }: { sentiment: Analytics['sentiment'] 
   if (total === 0) return <Hint>{t('insights.noCommentsPeriod')}</Hint>;
   const slices = [
     { label: t('insights.positive'), count: positive, before: 0, fill: colors.good },
-    { label: t('insights.neutral'), count: neutral, before: positive, fill: colors.outline },
+    { label: t('insights.neutral'), count: neutral, before: positive, fill: colors['ink-soft'] },
     {
       label: t('insights.negative'),
       count: negative,

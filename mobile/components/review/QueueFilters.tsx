@@ -23,13 +23,18 @@ export function QueueFilters({ filter, counts, onChange }: QueueFiltersProps): R
     [t('common.all'), counts?.pending, { state: 'pending' }],
     [t('common.dms'), counts?.dms, { state: 'pending', sourceType: 'dm' }],
     [t('common.comments'), counts?.comments, { state: 'pending', sourceType: 'comment' }],
-    [t('common.failed'), counts?.failed, { state: 'failed' }],
     ...(counts?.reasons ?? []).map(({ code, count }): [string, number, QueueFilter] => [
       labelOf(code),
       count,
       { state: 'pending', heldReason: code },
     ]),
   ];
+  // Failures come right after All, where a narrow screen still shows them.
+  options.splice(counts?.failed ? 1 : 3, 0, [
+    t('common.failed'),
+    counts?.failed,
+    { state: 'failed' },
+  ]);
   return (
     <ChipRow>
       {options.map(([label, count, option]) => (

@@ -1,6 +1,5 @@
 import { LIMITS, type Draft, type DraftCounts } from '@reply-agent/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
@@ -16,23 +15,14 @@ import { Hint } from '@/components/ui/Txt';
 import { useAction } from '@/hooks/useAction';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useQueue, type QueueFilter } from '@/hooks/useQueue';
-import { useShortcuts } from '@/hooks/useShortcuts';
+import { useQueueKeys } from '@/hooks/useQueueKeys';
 import { reviewService } from '@/services/review.service';
-import { unfollow, useReview } from '@/store/review.store';
 
 interface QueueListProps {
   filter: QueueFilter;
   counts: DraftCounts | undefined;
   isSelecting: boolean;
   onSelected: () => void;
-}
-
-function undoLatest(): Promise<unknown> {
-  const latest = useReview.getState().followed.at(-1);
-  if (!latest) return Promise.resolve();
-  return 'draft' in latest
-    ? reviewService.undo(latest.draft)
-    : latest.undo().then(() => unfollow(latest.key));
 }
 
 export function QueueList({
@@ -48,7 +38,6 @@ export function QueueList({
   // Selected as they were seen, so that a draft which changes afterwards is refused.
   const [selected, setSelected] = useState<Draft[]>([]);
   const [context, setContext] = useState<Draft | null>(null);
-  const [cursor, setCursor] = useState<number | null>(null);
   const act = useAction((work: () => Promise<unknown>) => work());
   if (!isSelecting && selected.length > 0) setSelected([]);
 
@@ -65,25 +54,7 @@ export function QueueList({
       ),
   };
 
-  const current = cursor === null ? undefined : drafts[Math.min(cursor, drafts.length - 1)];
-  function moveCursor(by: number): void {
-    const index = current
-      ? Math.min(drafts.length - 1, Math.max(0, drafts.indexOf(current) + by))
-      : 0;
-    setCursor(index);
-    void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
-  }
-  // The first key only shows which card the keys will act on.
-  const onCurrent = (action: (draft: Draft) => void) => (): void =>
-    current?.state === 'pending' ? action(current) : moveCursor(0);
-  useShortcuts({
-    j: () => moveCursor(1),
-    k: () => moveCursor(-1),
-    a: onCurrent(actions.approve),
-    r: onCurrent(actions.reject),
-    e: onCurrent(({ id }) => router.push(`/draft/${id}`)),
-    u: () => act.run(undoLatest),
-  });
+  const current = useQueueKeys(drafts, actions, list);
   const hasKeys = useIsWide() && Platform.OS === 'web';
 
   function handleShowFresh(): void {

@@ -41,7 +41,7 @@ export function ChipsField({
           submitBehavior="submit"
           maxLength={maxLength}
           autoCapitalize="none"
-          className={`${FIELD_BOX} min-w-0 flex-1 border-outline`}
+          className={`${FIELD_BOX} min-h-[50px] min-w-0 flex-1 border-outline`}
         />
         <Button look="outlined" isLocal label={t('common.add')} onPress={handleAdd} />
       </View>

@@ -9,7 +9,7 @@ export function Input({ className = '', ...props }: TextInputProps): ReactElemen
   return (
     <TextInput
       placeholderTextColor={useColors()['ink-soft']}
-      className={`font-regular text-[16px] text-ink ${className}`}
+      className={`font-regular text-[16px] text-ink web:placeholder:text-ink-soft ${className}`}
       {...props}
     />
   );
@@ -41,7 +41,7 @@ export function Labelled({ label, error, hint, children }: LabelledProps): React
   );
 }
 
-export const FIELD_BOX = 'min-h-[50px] rounded-xl border bg-surface px-3.5 py-3';
+export const FIELD_BOX = 'rounded-xl border bg-surface px-3.5 py-3';
 
 export function Field({
   label,
@@ -55,7 +55,7 @@ export function Field({
         aria-label={label}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         {...props}
-        className={`${FIELD_BOX} ${error ? 'border-danger' : 'border-outline'} ${props.multiline ? 'min-h-28' : ''}`}
+        className={`${FIELD_BOX} ${error ? 'border-danger' : 'border-outline'} ${props.multiline ? 'min-h-32' : 'min-h-[50px]'}`}
       />
     </Labelled>
   );
