@@ -120,6 +120,11 @@ describe('blind spots never post', () => {
     expect(draft.kind).not.toBe('thanks');
   });
 
+  test('a complaint that names a product gets an apology, not its price', async () => {
+    const draft = await ask('My market tote bag arrived ripped. Can I get a refund?');
+    expect(draft).toMatchObject({ kind: 'holding', text: expect.stringMatching(/sorry/i) });
+  });
+
   test('a caption with two products settles nothing', async () => {
     const caption = 'Harbour Shirt with the Garden Trousers';
     expect((await ask('how much?', { caption })).confidence).toBeLessThan(70);

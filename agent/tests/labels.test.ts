@@ -23,6 +23,8 @@ test.each([
   'Worst service ever, thanks for nothing',
   'Great, three weeks and still no parcel',
   'I want my money back',
+  'My planter arrived chipped',
+  'Can I get a refund?',
 ])('complaint: %s', (text) =>
   expect(labelText(text)).toMatchObject({ sentiment: 'negative', isComplaint: true }),
 );
@@ -42,6 +44,7 @@ test('an ordinary shop question is neither a complaint nor flagged', () => {
     .map((line) => JSON.parse(line).text as string);
   const more = [
     'What if it arrives damaged?',
+    'What is your refund policy?',
     'Do you deliver to Scunthorpe?',
     'Is the cocktail dress in stock?',
     'constructor __proto__',
