@@ -32,21 +32,15 @@ async function runWithThrowaway() {
       cwd: data,
       stdio: ['ignore', 'ignore', 'inherit'],
     });
+  const options = `-p ${port} -k ${data} -h 127.0.0.1 -c max_connections=200`;
   pg('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
-  pg(
-    'pg_ctl',
-    '-w',
-    '-l',
-    join(data, 'log'),
-    '-o',
-    `-p ${port} -k ${data} -h 127.0.0.1 -c max_connections=200`,
-    'start',
-  );
+  pg('pg_ctl', '-w', '-l', join(data, 'log'), '-o', options, 'start');
   try {
     run({
       TEST_DATABASE_URL: `postgres://postgres@127.0.0.1:${port}/postgres`,
       TEST_PG_CTL: join(bin, 'pg_ctl'),
       TEST_PG_DATA: data,
+      TEST_PG_OPTIONS: options,
     });
   } finally {
     pg('pg_ctl', '-m', 'immediate', 'stop');

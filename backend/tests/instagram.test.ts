@@ -212,6 +212,21 @@ describe('refusals', () => {
     expect(owner.delivered()).toHaveLength(1);
   });
 
+  test('a token that the secret key cannot open pauses its own account and no other', async () => {
+    const owners = [await world.newOwner(), await world.newOwner()];
+    for (const owner of owners)
+      await owner.trigger({ dmText: 'Hi' }).then(() => owner.comment('price'));
+    await world.settle();
+    await world.sql(`update connections set sealed_token = repeat('A', 80) where user_id = $1`, [
+      owners[0].user.id,
+    ]);
+    await world.advance(MINUTE);
+    expect([await owners[0].reasons('error'), owners[1].delivered().length]).toEqual([
+      ['token_expired'],
+      1,
+    ]);
+  });
+
   test.each([230, 9010])(
     'a profile refused with %i still leaves the DM in the queue',
     async (code) => {

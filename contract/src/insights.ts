@@ -14,7 +14,7 @@ export const insightRoutes = defineRoutes({
     method: 'GET',
     path: '/accounts/:id/analytics',
     summary: 'Auto-reply rate per day, and comment sentiment',
-    query: z.object({ days: z.coerce.number<number>().int().min(1).max(90).default(14) }),
+    query: z.object({ days: z.coerce.number<number>().int().min(1).max(31).default(14) }),
     response: Analytics,
   },
 });

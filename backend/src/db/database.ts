@@ -1,9 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
-import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { fromDrizzle, type PgBoss } from 'pg-boss';
+import type { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import { SECOND } from '../clock.ts';
 import type { Config } from '../config.ts';
@@ -11,6 +10,7 @@ import { distPath } from '../paths.ts';
 import { repeat } from '../repeat.ts';
 import { openEmbedded, type Embedded } from './embedded.ts';
 import { createBoss, type JobName, type JobPayloads } from './jobs.ts';
+import { BEGIN_BY_KEY, preparing } from './prepared.ts';
 import { runUpkeep } from './upkeep.ts';
 
 export type Queryable = Omit<NodePgDatabase, 'transaction'>;
@@ -30,16 +30,18 @@ export interface Database {
   embedded: Embedded | null;
   /** This process's pg-boss workers, which are woken when their job commits. */
   workers: Map<JobName, string>;
-  /** On the embedded database, background transactions take turns, so a request waits for one at most. */
+  /** Background transactions take turns, so a request waits for one at most. */
   transaction<T>(work: (tx: Tx) => Promise<T>, options?: { isBackground?: boolean }): Promise<T>;
-  /** Called by intake: background work gives way while webhooks are arriving. */
-  noteIntake(): void;
+  /** Runs intake's one statement. Background work gives way while these keep coming. */
+  intake<T>(write: (db: Queryable) => Promise<T>): Promise<T>;
   close(): Promise<void>;
 }
 
 const MIGRATION_LOCK = 7_416_001;
 const UPKEEP_MS = 2 * SECOND;
-const MAX_GIVE_WAY_MS = 50;
+/** While webhooks pour in, background work rests for this many times as long as it last ran. */
+const GIVE_WAY = 3;
+const MAX_GIVE_WAY_MS = 200;
 /** Fewer commits than this during one background transaction is a trickle, which needs no room made. */
 const BUSY_INTAKE = 2;
 const ORM_OPTIONS = { casing: 'snake_case' } as const;
@@ -96,27 +98,44 @@ export async function openDatabase(
   const boss = createBoss(pool, embedded !== null, log);
   const workers = new Map<JobName, string>();
   // Drizzle works out column names once per instance, so each connection keeps its own.
-  const orms = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  const orms = new WeakMap<pg.PoolClient, { plain: Queryable; prepared: Queryable }>();
+  function ormsOf(client: pg.PoolClient): { plain: Queryable; prepared: Queryable } {
+    const own = orms.get(client) ?? {
+      plain: drizzle(client, ORM_OPTIONS),
+      prepared: drizzle({ client: preparing(client), ...ORM_OPTIONS }),
+    };
+    orms.set(client, own);
+    return own;
+  }
 
-  async function transact<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
+  async function transact<T>(work: (tx: Tx) => Promise<T>, isBackground = false): Promise<T> {
     const client = await pool.connect();
-    const orm = orms.get(client) ?? drizzle(client, ORM_OPTIONS);
-    orms.set(client, orm);
     const actions: (() => void)[] = [];
-    const result = await orm
-      .transaction((inner) =>
-        work(
-          Object.assign(inner, {
-            afterCommit: (action: () => void) => void actions.push(action),
-            async enqueue(name: JobName, data: object) {
-              await boss.send(name, data, { db: fromDrizzle(inner, sql) });
-              const worker = workers.get(name);
-              if (worker) actions.push(() => boss.notifyWorker(worker));
-            },
-          }) as unknown as Tx,
-        ),
-      )
-      .finally(() => client.release());
+    const tx: Tx = Object.assign(
+      Object.create(ormsOf(client)[isBackground ? 'prepared' : 'plain']),
+      {
+        afterCommit: (action: () => void) => void actions.push(action),
+        async enqueue(name: JobName, data: object) {
+          await boss.send(name, data, {
+            db: { executeSql: (text, values) => client.query(text, values) },
+          });
+          const worker = workers.get(name);
+          if (worker) actions.push(() => boss.notifyWorker(worker));
+        },
+      },
+    );
+    let result: T;
+    try {
+      await client.query(isBackground ? BEGIN_BY_KEY : 'begin');
+      result = await work(tx);
+      await client.query('commit');
+    } catch (error: unknown) {
+      // On a dead connection this fails too, and the first error is the one that explains why.
+      await client.query('rollback').catch(() => undefined);
+      throw error;
+    } finally {
+      client.release();
+    }
     for (const action of actions) action();
     return result;
   }
@@ -127,14 +146,15 @@ export async function openDatabase(
     let startedAt = 0;
     const result = turn.then(() => {
       startedAt = performance.now();
-      return transact(work);
+      return transact(work, true);
     });
     turn = result
       .catch(() => undefined)
       .then(async () => {
         const isBusy = intakeCommits >= BUSY_INTAKE;
         intakeCommits = 0;
-        if (isBusy) await setTimeout(Math.min(MAX_GIVE_WAY_MS, performance.now() - startedAt));
+        if (isBusy)
+          await setTimeout(Math.min(MAX_GIVE_WAY_MS, GIVE_WAY * (performance.now() - startedAt)));
       });
     return result;
   }
@@ -145,9 +165,12 @@ export async function openDatabase(
     boss,
     embedded,
     workers,
-    transaction: (work, { isBackground } = {}) =>
-      embedded && isBackground ? inTurn(work) : transact(work),
-    noteIntake: () => void (intakeCommits += 1),
+    transaction: (work, { isBackground } = {}) => (isBackground ? inTurn(work) : transact(work)),
+    async intake(write) {
+      const client = await pool.connect();
+      intakeCommits += 1;
+      return write(ormsOf(client).prepared).finally(() => client.release());
+    },
     async close() {
       await upkeep?.stop();
       await pool.end();

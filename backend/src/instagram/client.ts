@@ -31,6 +31,7 @@ export interface Profile {
 /** What one trip through OAuth gave us. */
 export interface Grant {
   token: string;
+  /** The system user and the business portfolio behind it. */
   platformIds: string[];
   accounts: (Profile & { platformAccountId: string })[];
 }
@@ -119,7 +120,7 @@ export class InstagramClient {
     return {
       token,
       accounts,
-      platformIds: [me.id, me.client_business_id ?? [], shared.map(({ id }) => id)].flat(),
+      platformIds: [me.id, me.client_business_id ?? []].flat(),
     };
   }
 

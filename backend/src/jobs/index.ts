@@ -75,12 +75,15 @@ async function startWorker<N extends JobName>(
 
 /** Starts pg-boss's workers and schedules, and the task that sends pushes. */
 export async function startJobs(ctx: Context, hasSchedules: boolean): Promise<Stoppable> {
-  const { boss, orm } = ctx.db;
+  const { boss } = ctx.db;
   await boss.start();
   for (const name of Object.keys(JOBS) as JobName[]) await startWorker(ctx, name, hasSchedules);
-  for (const accountId of await accountsLackingVectors(orm))
-    await boss.send('embed-knowledge', { accountId });
-  if (hasSchedules) for (const name of ['check-connections', 'sweep']) await boss.send(name);
+  await ctx.db.transaction(async (tx) => {
+    for (const accountId of await accountsLackingVectors(tx))
+      await tx.enqueue('embed-knowledge', { accountId });
+    if (hasSchedules)
+      for (const name of ['check-connections', 'sweep'] as const) await tx.enqueue(name, {});
+  });
   const notifier = repeat(ctx.log, NOTIFY_MS, () => notifyOwners(ctx));
   return {
     async stop() {

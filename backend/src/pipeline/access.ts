@@ -13,5 +13,10 @@ export async function accessFor(
 ): Promise<AccountAccess> {
   const sealed = account.connectionId && (await sealedTokenOf(db, account.connectionId));
   if (!sealed) throw new Refusal(409, { code: 'token_revoked' });
-  return { platformAccountId: account.platformAccountId, token: ctx.vault.open(sealed) };
+  try {
+    return { platformAccountId: account.platformAccountId, token: ctx.vault.open(sealed) };
+  } catch {
+    // Sealed under another SECRET_KEY: reconnecting mends it, as for any expired token.
+    throw new Refusal(409, { code: 'token_expired' });
+  }
 }

@@ -17,7 +17,7 @@ import { routeItems, skipItem } from './route-item.ts';
 import { loadTriggers, type TriggerSet } from './trigger-match.ts';
 
 /** Small enough that the kill switch never waits long for the lock. */
-const BATCH_ARRIVALS = 512;
+const BATCH_ARRIVALS = 256;
 const MAX_PER_ACCOUNT = 128;
 export const MAX_DECIDE_ATTEMPTS = 3;
 

@@ -1,7 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
 import type { AccountRow } from '../db/schema/index.ts';
-import type { AccountAccess } from '../instagram/types.ts';
+import type { AccountAccess, SendResult } from '../instagram/types.ts';
+import { Refusal } from '../refusal.ts';
 import type { Candidate } from '../repositories/sends.repository.ts';
 import { accessFor } from './access.ts';
 import { claimDueSends } from './gate.ts';
@@ -20,8 +21,8 @@ export class Courier {
   private total = 0;
   /** Accounts that were turned away while every slot was taken. */
   private starved = new Set<string>();
-  /** By connection and account; a reconnect makes a new connection. */
-  private access = new LRUCache<string, AccountAccess>({ max: 10_000 });
+  /** By connection; a reconnect makes a new one. */
+  private tokens = new LRUCache<string, string>({ max: 10_000 });
   private settle: (attempt: Attempt) => Promise<void>;
 
   constructor(private ctx: Context) {
@@ -47,7 +48,7 @@ export class Courier {
             perLane,
             (id) => this.hasSlot(id) && taken.push(this.count(id, 1)) > 0,
           );
-          const calls: [Candidate, AccountAccess, string | null][] = [];
+          const calls: [Candidate, AccountAccess | null, string | null][] = [];
           for (const claimed of claims.claimed) {
             const account = ledger.account(claimed.send.accountId);
             calls.push([claimed, await this.accessOf(ledger, account), account.connectionId]);
@@ -78,25 +79,34 @@ export class Courier {
     return accountId;
   }
 
-  private async accessOf(ledger: Ledger, account: AccountRow): Promise<AccountAccess> {
-    const key = `${account.connectionId} ${account.id}`;
-    const access = this.access.get(key) ?? (await accessFor(this.ctx, account, ledger.tx));
-    this.access.set(key, access);
-    return access;
+  /** Null if the token cannot be read, which must not hold up the other accounts of the batch. */
+  private async accessOf(ledger: Ledger, account: AccountRow): Promise<AccountAccess | null> {
+    const key = String(account.connectionId);
+    try {
+      const token = this.tokens.get(key) ?? (await accessFor(this.ctx, account, ledger.tx)).token;
+      this.tokens.set(key, token);
+      return { platformAccountId: account.platformAccountId, token };
+    } catch (error: unknown) {
+      if (error instanceof Refusal) return null;
+      throw error;
+    }
   }
 
   private async deliver(
     { send, person, item }: Candidate,
-    access: AccountAccess,
+    access: AccountAccess | null,
     connectionId: string | null,
   ): Promise<void> {
     const commentId = send.kind === 'dm' ? null : (item?.platformId ?? null);
-    const result = await this.ctx.instagram.send(access, {
+    const request = {
       kind: send.kind,
       personId: person.platformUserId,
       commentId,
       text: send.text,
-    });
+    };
+    const result: SendResult = access
+      ? await this.ctx.instagram.send(access, request)
+      : { outcome: 'token_dead', status: 'expired' };
     this.count(send.accountId, -1);
     try {
       await this.settle({ send, result, connectionId });

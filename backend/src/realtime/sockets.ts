@@ -98,7 +98,9 @@ export function startRealtime(ctx: Context, server: HttpServer): Stoppable {
   io.on('news', (news) => tellOwnSockets(io, news));
   const stopRelay = relayBus(ctx, (news) => {
     tellOwnSockets(io, news);
-    if (isShared) io.serverSideEmit('news', news);
+    void io.sockets.adapter
+      .serverCount()
+      .then((count) => count > 1 && io.serverSideEmit('news', news));
   });
   ctx.bus.on('sessionsEnded', (ids) =>
     ids.forEach((id) => io.in(`session:${id}`).disconnectSockets(true)),

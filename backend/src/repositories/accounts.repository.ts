@@ -1,16 +1,20 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queryable, Tx } from '../db/database.ts';
 import { accounts, connections, type AccountRow } from '../db/schema/index.ts';
+import { packed } from './packed.ts';
 import { anyOf } from './sql.ts';
 
+const ACCOUNT = { account: packed(accounts) };
+
 /** Takes the accounts' locks. `FOR UPDATE` would block intake's foreign-key checks; id order avoids deadlock. */
-export function lockAccounts(tx: Tx, ids: string[]): Promise<AccountRow[]> {
-  return tx
-    .select()
+export async function lockAccounts(tx: Tx, ids: string[]): Promise<AccountRow[]> {
+  const rows = await tx
+    .select(ACCOUNT)
     .from(accounts)
     .where(anyOf(accounts.id, ids))
     .orderBy(accounts.id)
     .for('no key update');
+  return rows.map((row) => row.account);
 }
 
 /** The connected accounts that meet every condition, oldest first. */

@@ -18,8 +18,8 @@ export async function storeArrivals(
   // The order keeps two servers that store the same redelivered batch from deadlocking.
   const { rows } = await db.execute<{ account_id: string }>(sql`
     insert into arrivals (account_id, key, payload, received_at)
-    select a.id, e ->> 'key', e, ${now} from jsonb_array_elements(${JSON.stringify(events)}::jsonb) e
-    join accounts a on a.platform_account_id = e ->> 'platformAccountId' and a.disconnected_at is null
+    select a.id, e ->> 'key', e, ${now} from jsonb_array_elements(${JSON.stringify(events)}::jsonb) e, lateral (
+      select id from accounts where platform_account_id = e ->> 'platformAccountId' and disconnected_at is null limit 1) a
     order by 1, 2
     on conflict do nothing returning account_id`);
   return rows.map((row) => row.account_id);

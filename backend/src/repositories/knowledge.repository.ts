@@ -129,12 +129,10 @@ export async function* storedEntries(
       .from(phrasings)
       .where(anyOf(phrasings.entryId, [...page.keys()]))
       .orderBy(phrasings.id)) {
-      page
-        .get(row.entryId)
-        ?.phrasings.push({
-          text: row.text,
-          vector: row.model === EMBEDDING_MODEL ? row.vector : null,
-        });
+      page.get(row.entryId)?.phrasings.push({
+        text: row.text,
+        vector: row.model === EMBEDDING_MODEL ? row.vector : null,
+      });
     }
     yield [...page.values()];
     after = rows.at(-1)?.id;
@@ -146,9 +144,9 @@ export function unembedded(
   db: Queryable,
   accountId: string,
   limit: number,
-): Promise<{ id: string; text: string }[]> {
+): Promise<{ id: string; text: string; originId: string }[]> {
   return db
-    .select({ id: phrasings.id, text: phrasings.text })
+    .select({ id: phrasings.id, text: phrasings.text, originId: phrasings.originId })
     .from(phrasings)
     .where(and(eq(phrasings.accountId, accountId), lacksVector))
     .orderBy(desc(phrasings.id))

@@ -14,6 +14,7 @@ import {
 } from '../db/schema/index.ts';
 import { automationText } from './automation-text.ts';
 import { dmClaims } from './dm-limit.repository.ts';
+import { packed } from './packed.ts';
 import { anyOf } from './sql.ts';
 
 /** A send with everything that its changes of state touch. */
@@ -32,13 +33,20 @@ export interface Candidate extends Outgoing {
   hasHadNotice: boolean;
 }
 
+const OUTGOING = {
+  send: packed(sends),
+  person: packed(subscribers),
+  item: packed(items),
+  draft: packed(drafts),
+};
+
 async function selectOutgoing<T>(
   db: Queryable,
   where: SQL | undefined,
   extra: { [K in keyof T]: SQL<T[K]> },
 ): Promise<(Outgoing & T)[]> {
   const rows = await db
-    .select({ send: sends, person: subscribers, item: items, draft: drafts, ...(extra as object) })
+    .select({ ...OUTGOING, ...(extra as object) })
     .from(sends)
     .innerJoin(subscribers, eq(subscribers.id, sends.subscriberId))
     .leftJoin(items, eq(items.id, sends.itemId))

@@ -52,13 +52,11 @@ export async function authenticate(ctx: Context, token: unknown, device: string)
 export async function firstOwnerLink(ctx: Context): Promise<string | null> {
   if ((await ctx.db.orm.$count(users)) > 0) return null;
   const token = newSecret();
-  await ctx.db.orm
-    .insert(oneTimeSecrets)
-    .values({
-      purpose: FIRST_OWNER,
-      value: digest(token),
-      expiresAt: shift(ctx.clock.now(), HOUR),
-    });
+  await ctx.db.orm.insert(oneTimeSecrets).values({
+    purpose: FIRST_OWNER,
+    value: digest(token),
+    expiresAt: shift(ctx.clock.now(), HOUR),
+  });
   return `${ctx.config.publicUrl}/sign-up#${token}`;
 }
 

@@ -79,7 +79,8 @@ export async function readFile(ctx: Context, fileId: string): Promise<void> {
 export async function embedKnowledge(ctx: Context, accountId: string): Promise<void> {
   const deadline = performance.now() + EMBED_TURN_MS;
   let todo = await unembedded(ctx.db.orm, accountId, EMBED_CHUNK);
-  if (todo.length === 0) return;
+  const firstOrigin = todo[0]?.originId;
+  if (!firstOrigin) return;
   while (todo.length > 0 && performance.now() < deadline) {
     await saveVectors(
       ctx.db.orm,
@@ -89,7 +90,8 @@ export async function embedKnowledge(ctx: Context, accountId: string): Promise<v
     todo = await unembedded(ctx.db.orm, accountId, EMBED_CHUNK);
   }
   await ctx.db.transaction(async (tx) => {
-    await raiseKnowledgeVersion(tx, accountId);
+    // Only once a file is finished, because each new version rebuilds the account's index.
+    if (todo[0]?.originId !== firstOrigin) await raiseKnowledgeVersion(tx, accountId);
     if (todo.length > 0) await tx.enqueue('embed-knowledge', { accountId });
   });
 }
@@ -120,17 +122,15 @@ export async function learnPhrasing(ctx: Context, draftId: string): Promise<void
     const isUnsent = (await tx.$count(drafts, eq(drafts.id, draftId))) === 0;
     if (!entry || !vector || isKnown || isUnsent || (await vectorRoom(tx, accountId)) <= 0) return;
     const id = newId();
-    await tx
-      .insert(phrasings)
-      .values({
-        id,
-        accountId,
-        originId: entry.originId,
-        entryId,
-        text,
-        wantsVector: true,
-        learnedFrom,
-      });
+    await tx.insert(phrasings).values({
+      id,
+      accountId,
+      originId: entry.originId,
+      entryId,
+      text,
+      wantsVector: true,
+      learnedFrom,
+    });
     await saveVectors(tx, [id], [vector]);
   });
 }

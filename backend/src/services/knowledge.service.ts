@@ -74,18 +74,16 @@ export async function uploadFile(
   const id = newId();
   const name = fileName.replace(/\p{Cc}/gu, '').slice(-NAME_CHARS);
   await ctx.db.transaction(async (tx) => {
-    await tx
-      .insert(knowledgeFiles)
-      .values({
-        id,
-        accountId,
-        name,
-        type: check.type,
-        bytes,
-        sizeBytes: bytes.length,
-        status: 'processing',
-        createdAt: ctx.clock.now(),
-      });
+    await tx.insert(knowledgeFiles).values({
+      id,
+      accountId,
+      name,
+      type: check.type,
+      bytes,
+      sizeBytes: bytes.length,
+      status: 'processing',
+      createdAt: ctx.clock.now(),
+    });
     await tx.enqueue('read-file', { fileId: id });
   });
   return getFile(ctx, accountId, id);
@@ -98,18 +96,16 @@ export async function addAnswer(
 ): Promise<KnowledgeFile> {
   const id = newId();
   await changeKnowledge(ctx, accountId, async (tx) => {
-    await tx
-      .insert(knowledgeFiles)
-      .values({
-        id,
-        accountId,
-        name: input.question,
-        type: 'answer',
-        sizeBytes: Buffer.byteLength(input.answer),
-        status: 'ready',
-        chunkCount: 1,
-        createdAt: ctx.clock.now(),
-      });
+    await tx.insert(knowledgeFiles).values({
+      id,
+      accountId,
+      name: input.question,
+      type: 'answer',
+      sizeBytes: Buffer.byteLength(input.answer),
+      status: 'ready',
+      chunkCount: 1,
+      createdAt: ctx.clock.now(),
+    });
     await addEntries(tx, { id, accountId, name: 'Your answers' }, [entryFromAnswer(input)]);
   });
   return getFile(ctx, accountId, id);

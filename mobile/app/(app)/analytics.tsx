@@ -20,7 +20,7 @@ export default function AnalyticsScreen(): ReactElement {
       <Body>
         <Segmented
           label={t('insights.period')}
-          options={Object.fromEntries([7, 30, 90].map((n) => [n, t('common.nDays', { n })]))}
+          options={Object.fromEntries([7, 14, 30].map((n) => [n, t('common.nDays', { n })]))}
           value={period}
           onChange={setPeriod}
         />

@@ -64,13 +64,7 @@ export function RateChart({ days }: { days: Analytics['days'] }): ReactElement {
           strokeLinejoin="round"
         />
         {points.map(({ index, percent }) => (
-          <Circle
-            key={index}
-            cx={x(index)}
-            cy={y(percent)}
-            r={days.length > 30 ? 2 : 3.5}
-            fill={colors['action-ink']}
-          />
+          <Circle key={index} cx={x(index)} cy={y(percent)} r={3} fill={colors['action-ink']} />
         ))}
       </Svg>
     </View>

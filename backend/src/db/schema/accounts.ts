@@ -43,7 +43,7 @@ export const accounts = pgTable(
     userId: userRef(),
     connectionId: uuid().references(() => connections.id, { onDelete: 'set null' }),
     platformAccountId: text().notNull(),
-    /** Every id seen at connect time, since Meta's callbacks may name any of them. */
+    /** The grant's own ids, which Meta's callbacks may name in place of the account's. */
     grantIds: text().array().notNull(),
     username: text().notNull(),
     avatarUrl: text(),
