@@ -6,7 +6,7 @@ export interface Stoppable {
 }
 
 /** Runs `work` now and then `everyMs` after each run ends, so that runs never overlap. */
-export function repeat(log: Logger, everyMs: number, work: () => Promise<void>): Stoppable {
+export function repeat(log: Logger, everyMs: number, work: () => Promise<unknown>): Stoppable {
   const abort = new AbortController();
   const loop = (async () => {
     while (!abort.signal.aborted) {

@@ -1,5 +1,8 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { DAY, HOUR, MINUTE, SECOND } from '../src/clock.ts';
+import { InstagramClient } from '../src/instagram/client.ts';
+import { freePort } from '../src/main/free-port.ts';
+import { runTimers } from '../src/pipeline/timers.ts';
 import { fileWorld, refusal, times } from './support/file-world.ts';
 import { connectAccounts } from './support/owner.ts';
 
@@ -164,6 +167,92 @@ describe('a send whose outcome is unknown', () => {
         .map((sent) => sent.kind),
     ).toEqual(['private_reply', 'private_reply', 'public_reply']);
     expect([owner.delivered().length, await owner.reasons('error')]).toEqual([4, []]);
+  });
+});
+
+describe('a call that is cut off on our side', () => {
+  test('a claim that is 30 seconds old is unconfirmed, is not sent again, and takes a late answer', async () => {
+    const owner = await world.newOwner({ replyDelaySec: 0 });
+    await owner.trigger({ publicReply: 'Hi' });
+    const fault = owner.fault({ type: 'hang' });
+    owner.comment('price');
+    await instagram.waitForFault(fault);
+    world.jump(30 * SECOND);
+    await runTimers(world.app.ctx);
+    expect(await world.sql('select state from sends where account_id = $1', [owner.id])).toEqual([
+      { state: 'unconfirmed' },
+    ]);
+    instagram.clearFaults(fault);
+    await world.advance(HOUR);
+    expect([owner.requests().length, await owner.reasons('posted')]).toEqual([1, [undefined]]);
+  });
+
+  test('one that never connected is retried with backoff, five times', async () => {
+    const { ctx } = world.app;
+    const real = ctx.instagram;
+    const owner = await world.newOwner();
+    await owner.trigger({ publicReply: 'Hi' });
+    owner.comment('price');
+    await world.settle();
+    ctx.instagram = new InstagramClient({
+      ...ctx.config.meta,
+      graphUrl: `http://127.0.0.1:${await freePort()}`,
+    });
+    onTestFinished(() => void (ctx.instagram = real));
+    for (let round = 0; round < 7; round += 1) await world.advance(10 * MINUTE);
+    expect(
+      await world.sql('select state, attempts from sends where account_id = $1', [owner.id]),
+    ).toEqual([{ state: 'failed', attempts: 6 }]);
+    expect(await owner.reasons('error')).toEqual(['unreachable']);
+  });
+});
+
+describe('Instagram’s oddities', () => {
+  test('a numeric id at the code exchange, a sender-less edit and a story reply still end in one untagged DM', async () => {
+    instagram.addFault({ type: 'numeric_user_id', times: 1 });
+    const owner = await world.newOwner({ replyDelaySec: 0 });
+    owner.fault({ type: 'senderless_edit', call: undefined });
+    await owner.trigger({ channel: 'dm', dmText: 'Hi' });
+    owner.dm('price', 'mara.example', { isStoryReply: true });
+    await world.settle();
+    expect(owner.requests()).toMatchObject([{ kind: 'dm', tag: null }]);
+    expect(await refusal(owner.trigger({ channel: 'dm', publicReply: 'Hi' }))).toBe(
+      '400 invalid_input',
+    );
+  });
+
+  test('the owner writing first to a stranger opens a conversation and gets no reply', async () => {
+    const owner = await world.newOwner({ mode: 'auto' });
+    instagram.ownerDm({ account: owner.shop.id, to: 'stranger.example', text: 'Hello?' });
+    await world.advance(MINUTE);
+    expect(await owner.all('listConversations')).toMatchObject([
+      { preview: 'Hello?', unread: 0, windowEndsAt: null },
+    ]);
+    expect([owner.requests(), await owner.all('listDrafts')]).toEqual([[], []]);
+  });
+
+  test('a private reply that another tool has spent fails, and the public reply stays out', async () => {
+    const owner = await world.newOwner();
+    await owner.trigger({ dmText: 'Hi', publicReply: 'Check your DMs!' });
+    instagram.spendPrivateReply({ commentId: owner.comment('price').id });
+    await world.advance(MINUTE);
+    expect([
+      await owner.reasons('error'),
+      await owner.reasons('skipped'),
+      owner.delivered(),
+    ]).toEqual([['already_replied'], ['dm_not_sent'], []]);
+  });
+
+  test('a DM that is edited takes its waiting reply back to the queue', async () => {
+    const owner = await world.newOwner();
+    const { id } = owner.dm('Is it blue?');
+    await world.settle();
+    await owner.api('approveDraft', {}, (await owner.drafts())[0].id);
+    instagram.edit({ messageId: id, text: 'Is it green?' });
+    await world.advance(MINUTE);
+    expect(await owner.drafts()).toMatchObject([
+      { heldReason: 'message_edited', original: { text: 'Is it green?' } },
+    ]);
   });
 });
 

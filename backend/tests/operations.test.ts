@@ -1,6 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { startSimulator } from '@reply-agent/simulator';
+import { io } from 'socket.io-client';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { DAY, HOUR } from '../src/clock.ts';
 import { openDatabase } from '../src/db/database.ts';
@@ -183,10 +184,20 @@ test.each([
     });
     onTestFinished(() => instagram.close());
     const env = { ...(await ownDatabase()), ...simulatorEnv(instagram.url) };
-    const [first] = await Promise.all(times(postgresUrl ? 2 : 1, () => ownServer(env)));
+    const servers = await Promise.all(times(postgresUrl ? 2 : 1, () => ownServer(env)));
+    const [first] = servers;
     instagram.setWebhookUrl(`${first.url}/api/webhooks/instagram`);
     const owner = await newShop(instagram, await newUser(first.url), { replyDelaySec: 0 });
     await owner.trigger({ channel: 'dm', dmText: 'Hi' });
+    // On PostgreSQL the phone is on the other server.
+    const socket = io(servers.at(-1).url, {
+      auth: { token: owner.token },
+      transports: ['websocket'],
+    });
+    onTestFinished(() => void socket.close());
+    const heard = new Set();
+    socket.on('agent:event', (event) => heard.add(event.kind));
+    await socket.emitWithAck('join', `account:${owner.id}`);
     times(200, (i) => owner.dm(`price ${i}`));
     if (isKilled) {
       await expect.poll(() => owner.requests().length, { interval: 5 }).toBeGreaterThanOrEqual(2);
@@ -197,6 +208,7 @@ test.each([
       .poll(async () => (await owner.reasons('skipped')).length, { timeout: 90_000, interval: 500 })
       .toBe(195);
     expect(owner.requests().length).toBeLessThanOrEqual(5);
+    await expect.poll(() => heard.has('received')).toBe(true);
     if (!isKilled) expect(owner.delivered()).toHaveLength(5);
   },
 );

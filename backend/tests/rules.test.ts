@@ -73,7 +73,7 @@ describe('Decide, after drafting', () => {
   const facts = {
     account: { mode: 'auto', threshold: 80 },
     item: {},
-    draft: { confidence: 80, hold: null, kind: 'answer' },
+    draft: { confidence: 80, hold: null },
     wasOff: false,
     dm,
   };
@@ -90,7 +90,10 @@ describe('Decide, after drafting', () => {
     [{ item: { flagged: true }, draft: { confidence: 1 } }, 'hold flagged'],
     [{ draft: { confidence: 65 } }, 'hold low_confidence'],
     [{ draft: { confidence: 79 } }, 'hold low_confidence'],
-    [{ draft: { kind: 'holding' }, account: { threshold: 0 } }, 'hold low_confidence'],
+    [
+      { draft: { hold: { code: 'unsupported_fact' } }, account: { threshold: 0 } },
+      'hold unsupported_fact',
+    ],
     [{ item: { isCatchUp: true } }, 'hold caught_up'],
   ])('%j → %s', (change, expected) =>
     expect(outcome(decideDraft(merge(facts, change)))).toBe(expected),

@@ -107,13 +107,14 @@ export class Courier {
     const result: SendResult = access
       ? await this.ctx.instagram.send(access, request)
       : { outcome: 'token_dead', status: 'expired' };
-    this.count(send.accountId, -1);
     try {
       await this.settle({ send, result, connectionId });
     } catch (error: unknown) {
       // The claim goes stale, and the timer then treats the send as unconfirmed.
       this.ctx.log.error({ err: error }, 'Could not settle a send');
     }
+    // Only now, so that a crash can leave no more unconfirmed sends than there are slots.
+    this.count(send.accountId, -1);
     this.ctx.bus.emit('sendsDue', [...this.starved, send.accountId]);
     this.starved.clear();
   }

@@ -69,7 +69,7 @@ function fileDraft(
     subscriberId: item.subscriberId,
     sourceType: refTypeOf(item),
     agentText: written.text,
-    canPost: contentHold({ item, draft: { ...written, hold } }) === null,
+    canPost: contentHold({ item, draft: { confidence: written.confidence, hold } }) === null,
     state: 'pending',
     version: 0,
     held: null,

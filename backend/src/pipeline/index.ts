@@ -8,6 +8,7 @@ import { Courier } from './deliver.ts';
 import { draftItems } from './draft.ts';
 import { advanceFlows } from './flows.ts';
 import { withLedger } from './ledger.ts';
+import { lookUpUnconfirmed } from './look-ups.ts';
 import { NewPostWatch } from './posts-sync.ts';
 import { Pump } from './pump.ts';
 import { runTimers } from './timers.ts';
@@ -65,7 +66,11 @@ export function startPipeline(ctx: Context): Pipeline {
     }
   }
 
-  const loops = [repeat(ctx.log, POLL_MS, poll), repeat(ctx.log, TIMERS_MS, () => runTimers(ctx))];
+  const loops = [
+    repeat(ctx.log, POLL_MS, poll),
+    repeat(ctx.log, TIMERS_MS, () => runTimers(ctx)),
+    repeat(ctx.log, SECOND, () => lookUpUnconfirmed(ctx)),
+  ];
   return {
     async drain() {
       let hasChanged: boolean;
@@ -73,7 +78,7 @@ export function startPipeline(ctx: Context): Pipeline {
       ctx.bus.on('events', noteChange);
       await runTimers(ctx);
       do {
-        hasChanged = false;
+        hasChanged = await lookUpUnconfirmed(ctx);
         await poll();
         await untilIdle();
       } while (hasChanged);

@@ -70,7 +70,7 @@ export interface DmFacts {
 export interface DraftFacts {
   account: Pick<AccountRow, 'mode' | 'threshold'>;
   item: Pick<ItemRow, 'isComplaint' | 'flagged' | 'isCatchUp'>;
-  draft: { confidence: number; hold: Reason | null; kind: string };
+  draft: { confidence: number; hold: Reason | null };
   wasOff: boolean;
   /** Null for a comment. */
   dm: DmFacts | null;
@@ -83,8 +83,7 @@ export function contentHold({ item, draft }: Pick<DraftFacts, 'item' | 'draft'>)
   if (draft.hold?.code === 'guardrail') return draft.hold;
   if (item.isComplaint) return { code: 'complaint' };
   if (item.flagged) return { code: 'flagged' };
-  // A holding reply promises a person's answer, so no threshold lets it out unseen.
-  return draft.hold ?? (draft.kind === 'holding' ? { code: 'low_confidence' } : null);
+  return draft.hold;
 }
 
 /** Why the mode or the threshold keeps the agent from posting, if either does. */

@@ -1,10 +1,10 @@
-import type {
+import {
   Draft,
-  DraftCounts,
-  DraftThread,
-  Page,
-  ReasonCode,
-  RouteQuery,
+  type DraftCounts,
+  type DraftThread,
+  type Page,
+  type ReasonCode,
+  type RouteQuery,
 } from '@reply-agent/contract';
 import { eq, lt } from 'drizzle-orm';
 import { z } from 'zod';
@@ -48,36 +48,12 @@ export function canRetry({ draft, item, person }: DraftRecord, now: Date): boole
 
 export function toDraft(record: DraftRecord, account: AccountRow, now: Date): Draft {
   const { draft, item, person, post, send } = record;
-  const {
-    id,
-    accountId,
-    sourceType,
-    subscriberId,
-    kind,
-    text,
-    agentText,
-    confidence,
-    state,
-    version,
-    heldReason,
-    source,
-  } = draft;
-  const isDm = sourceType === 'dm';
-  return {
-    id,
-    accountId,
-    sourceType,
-    subscriberId,
-    kind,
-    text,
-    agentText,
-    confidence,
-    state,
-    version,
-    heldReason,
-    source,
+  const isDm = draft.sourceType === 'dm';
+  // The schema drops the row's other columns.
+  return Draft.parse({
+    ...draft,
     sourceId: item.id,
-    reason: state === 'pending' ? draft.held : draft.reason,
+    reason: draft.state === 'pending' ? draft.held : draft.reason,
     createdAt: draft.createdAt.toISOString(),
     expiresAt: isDm ? dmWindowEnd(person).toISOString() : null,
     original: {
@@ -98,7 +74,7 @@ export function toDraft(record: DraftRecord, account: AccountRow, now: Date): Dr
       dueAt: send.dueAt.toISOString(),
     },
     canRetry: canRetry(record, now),
-  };
+  } satisfies Draft);
 }
 
 export async function listDrafts(

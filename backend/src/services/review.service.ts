@@ -12,7 +12,7 @@ import { drafts, sends, type AccountRow } from '../db/schema/index.ts';
 import { withLedger } from '../pipeline/ledger.ts';
 import { endSend, requeue } from '../pipeline/outbox.ts';
 import { confirmSend } from '../pipeline/own-messages.ts';
-import { lookUp } from '../pipeline/timers.ts';
+import { lookUp } from '../pipeline/look-ups.ts';
 import { Refusal } from '../refusal.ts';
 import { findDraftRecords, matchesFilter } from '../repositories/drafts.repository.ts';
 import { found } from '../repositories/rows.ts';

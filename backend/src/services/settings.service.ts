@@ -1,8 +1,8 @@
-import type {
+import {
   AgentSettings,
-  ReasonCode,
-  SettingsChange,
-  SettingsEvidence,
+  type ReasonCode,
+  type SettingsChange,
+  type SettingsEvidence,
 } from '@reply-agent/contract';
 import { eq } from 'drizzle-orm';
 import { DAY, shift } from '../clock.ts';
@@ -27,33 +27,12 @@ const LOGGED = [
 ] as const satisfies [keyof SettingsChange, ReasonCode][];
 
 export function toSettings(account: AccountRow): AgentSettings {
-  const {
-    enabled,
-    mode,
-    threshold,
-    replyDelaySec,
-    dmLimitPerPerson,
-    liveDmEnabled,
-    liveDmText,
-    noticeEnabled,
-    noticeText,
-    timeZone,
-  } = account;
-  return {
+  return AgentSettings.parse({
+    ...account,
     accountId: account.id,
     version: account.switchVersion,
     switchedAt: isoOrNull(account.switchedAt),
-    enabled,
-    mode,
-    threshold,
-    replyDelaySec,
-    dmLimitPerPerson,
-    liveDmEnabled,
-    liveDmText,
-    noticeEnabled,
-    noticeText,
-    timeZone,
-  };
+  });
 }
 
 export function updateSettings(
