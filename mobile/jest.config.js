@@ -1,6 +1,7 @@
 module.exports = {
   // The first test compiles the whole app.
   testTimeout: 240_000,
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,

@@ -3,13 +3,17 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type RefObject } from 'react';
 import type { CardActions } from '@/components/review/DraftCard';
+import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useShortcuts } from '@/hooks/useShortcuts';
 import { reviewService } from '@/services/review.service';
 import { unfollow, useReview } from '@/store/review.store';
 
-function undoLatest(): Promise<unknown> {
-  const latest = useReview.getState().followed.at(-1);
+function undoLatest(accountId: string): Promise<unknown> {
+  const latest = useReview
+    .getState()
+    .followed.filter((entry) => entry.accountId === accountId)
+    .at(-1);
   if (!latest) return Promise.resolve();
   return 'draft' in latest
     ? reviewService.undo(latest.draft)
@@ -23,7 +27,8 @@ export function useQueueKeys(
   list: RefObject<FlashListRef<Draft> | null>,
 ): Draft | undefined {
   const [cursor, setCursor] = useState<number | null>(null);
-  const undo = useAction(undoLatest);
+  const account = useAccount();
+  const undo = useAction(() => undoLatest(account.id));
   const current = cursor === null ? undefined : drafts[Math.min(cursor, drafts.length - 1)];
   function move(by: number): void {
     const index = current

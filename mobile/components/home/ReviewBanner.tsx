@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { Txt } from '@/components/ui/Txt';
+import { Hint, Txt } from '@/components/ui/Txt';
 import { useNow } from '@/hooks/useNow';
 import { timeUntil } from '@/utils/time';
 
 /** The way into the queue. */
 export function ReviewBanner({
-  dashboard: { pendingReviews, firstExpiresAt, failedDrafts },
+  dashboard: { pendingReviews, firstExpiresAt, failedDrafts, today, week },
 }: {
   dashboard: Dashboard;
 }): ReactElement {
@@ -36,6 +36,9 @@ export function ReviewBanner({
         <Txt size="strong" tone={tone}>
           {t('home.repliesToReview', { count: pendingReviews })}
         </Txt>
+        <Hint tone={tone}>
+          {t('home.todayHeldTodayWeek', { today: today.held, week: week.held })}
+        </Hint>
       </View>
       <Txt size="label" tone={tone} className="shrink text-right">
         {aside}
