@@ -14,9 +14,13 @@ module.exports = {
   darkMode: 'class',
   theme: {
     extend: {
-      colors: Object.fromEntries(
-        Object.keys(palette.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
-      ),
+      colors: {
+        ...Object.fromEntries(
+          Object.keys(palette.light).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
+        ),
+        // Tailwind's reset colours placeholders with this shade, which is too faint to read.
+        gray: { 400: 'rgb(var(--ink-soft))' },
+      },
       fontFamily: {
         regular: ['Inter_400Regular'],
         mid: ['Inter_500Medium'],
