@@ -9,16 +9,20 @@ export interface Arrival {
   receivedAt: Date;
 }
 
+/** Numbers events as they come, which orders those that share a timestamp. */
+let lastPosition = 0;
+
 /** Stores the events of connected accounts, each key once. Returns the accounts that got new ones. */
 export async function storeArrivals(
   db: Queryable,
   events: InstagramEvent[],
   now: Date,
 ): Promise<string[]> {
+  const numbered = events.map((event) => ({ ...event, position: (lastPosition += 1) }));
   // The order keeps two servers that store the same redelivered batch from deadlocking.
   const { rows } = await db.execute<{ account_id: string }>(sql`
     insert into arrivals (account_id, key, payload, received_at)
-    select a.id, e ->> 'key', e, ${now} from jsonb_array_elements(${JSON.stringify(events)}::jsonb) e, lateral (
+    select a.id, e ->> 'key', e, ${now} from jsonb_array_elements(${JSON.stringify(numbered)}::jsonb) e, lateral (
       select id from accounts where platform_account_id = e ->> 'platformAccountId' and disconnected_at is null limit 1) a
     order by 1, 2
     on conflict do nothing returning account_id`);
@@ -34,20 +38,20 @@ export async function waitingArrivals(
   const { rows } = await db.execute<{
     account_id: string;
     key: string;
-    payload: InstagramEvent;
+    payload: InstagramEvent & { position: number };
     received_at: string;
   }>(sql`
     select w.* from unnest(${sql.param(accountIds)}::uuid[]) a(id), lateral (
       select account_id, key, payload, received_at from arrivals
-      where account_id = a.id and payload is not null order by received_at, (payload ->> 'at')::bigint limit ${perAccount}) w`);
+      where account_id = a.id and payload is not null order by received_at, (payload ->> 'at')::bigint, (payload ->> 'position')::bigint limit ${perAccount}) w`);
   return rows
+    .sort((a, b) => a.payload.at - b.payload.at || a.payload.position - b.payload.position)
     .map((row) => ({
       accountId: row.account_id,
       key: row.key,
       event: row.payload,
       receivedAt: new Date(row.received_at),
-    }))
-    .sort((a, b) => a.event.at - b.event.at);
+    }));
 }
 
 /** Marks keys as decided, also ones that have not arrived yet. */
