@@ -9,6 +9,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { MINUTE } from '../clock.ts';
 import type { Context, Owner } from '../context.ts';
+import { reclaiming } from '../db/reclaiming.ts';
 import { repeat, type Stoppable } from '../repeat.ts';
 import { authenticate } from '../services/auth.service.ts';
 import { owningAccount } from '../services/ownership.service.ts';
@@ -69,7 +70,7 @@ export function startRealtime(ctx: Context, server: HttpServer): Stoppable {
   const isShared = ctx.db.embedded === null;
   if (isShared)
     io.adapter(
-      createAdapter(ctx.db.pool, {
+      createAdapter(reclaiming(ctx.db.pool), {
         errorHandler: (error) => ctx.log.warn({ err: error }, 'The socket adapter failed'),
       }),
     );
