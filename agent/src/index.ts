@@ -4,4 +4,5 @@ export * from './limits.ts';
 export { entryFromAnswer, entryFromProduct, type Product } from './reading/entries.ts';
 export { createReader, type ReaderOptions } from './reading/reader.ts';
 export type * from './types.ts';
+export { entryFromEdit } from './writing/remembered.ts';
 export { DEFAULT_VOICE } from './writing/voice.ts';

@@ -26,6 +26,8 @@ export interface Entry {
   answer: string;
   /** The texts that questions are matched against, each with its own vector. Never empty. */
   phrasings: string[];
+  /** Set if it is sure only under the post with this caption. Empty if that post is not known. */
+  onlyUnder?: string | null;
 }
 
 export type ReadFailure =
@@ -56,6 +58,7 @@ export interface StoredEntry {
   answer: string;
   /** How to name it to the owner, such as `prices.csv, row 12`. */
   source: string;
+  onlyUnder?: Entry['onlyUnder'];
   /** `vector` is null until embedded, or if another model than `EMBEDDING_MODEL` made it. */
   phrasings: { text: string; vector: Uint8Array | null }[];
 }

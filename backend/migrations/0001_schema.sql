@@ -178,6 +178,7 @@ CREATE TABLE "drafts" (
 	"reason" jsonb,
 	"decision" text,
 	"decided_at" timestamp (3) with time zone,
+	"is_remembered" boolean DEFAULT false NOT NULL,
 	"batch_id" uuid,
 	"send_id" uuid,
 	"urgency" smallint NOT NULL,
@@ -261,6 +262,7 @@ CREATE TABLE "sends" (
 	"platform_id" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone,
 	"claimed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
@@ -309,7 +311,8 @@ CREATE TABLE "entries" (
 	"kind" text NOT NULL,
 	"title" text NOT NULL,
 	"answer" text NOT NULL,
-	"source" text NOT NULL
+	"source" text NOT NULL,
+	"only_under" text
 );
 --> statement-breakpoint
 CREATE TABLE "knowledge_files" (
@@ -403,19 +406,20 @@ CREATE UNIQUE INDEX "items_on_platform" ON "items" USING btree ("account_id","pl
 CREATE INDEX "items_by_time" ON "items" USING btree ("account_id","kind","at");--> statement-breakpoint
 CREATE INDEX "items_of_person" ON "items" USING btree ("subscriber_id","at");--> statement-breakpoint
 CREATE INDEX "items_of_thread" ON "items" USING btree ("thread_id") WHERE "items"."thread_id" <> "items"."platform_id";--> statement-breakpoint
-CREATE INDEX "items_search" ON "items" USING gin ("search_text" gin_trgm_ops) WHERE "items"."search_text" is not null;--> statement-breakpoint
+CREATE INDEX "items_search" ON "items" USING gin (letter_pairs("search_text")) WHERE "items"."search_text" is not null;--> statement-breakpoint
 CREATE INDEX "items_flagged" ON "items" USING btree ("account_id","id") WHERE "items"."flagged";--> statement-breakpoint
 CREATE INDEX "items_drafting" ON "items" USING btree ("account_id","at") WHERE "items"."outcome" = 'drafting';--> statement-breakpoint
 CREATE INDEX "items_missed" ON "items" USING btree ("account_id","at") WHERE "items"."reason" ->> 'code' = 'switched_off';--> statement-breakpoint
 CREATE INDEX "sends_waiting" ON "sends" USING btree ("account_id","kind","priority","due_at","id") WHERE "sends"."state" = 'waiting';--> statement-breakpoint
 CREATE INDEX "sends_unsettled" ON "sends" USING btree ("account_id","state") WHERE "sends"."state" in ('sending', 'unconfirmed', 'stopped');--> statement-breakpoint
+CREATE INDEX "sends_expiring" ON "sends" USING btree ("expires_at") WHERE "sends"."state" in ('waiting', 'stopped');--> statement-breakpoint
 CREATE INDEX "sends_of_person" ON "sends" USING btree ("subscriber_id","created_at");--> statement-breakpoint
 CREATE INDEX "sends_claimed_of_person" ON "sends" USING btree ("subscriber_id","claimed_at") WHERE "sends"."claimed_at" is not null;--> statement-breakpoint
 CREATE INDEX "sends_claimed" ON "sends" USING btree ("account_id","kind","claimed_at") WHERE "sends"."claimed_at" is not null;--> statement-breakpoint
 CREATE INDEX "sends_unproven" ON "sends" USING btree ("account_id") WHERE "sends"."was_unconfirmed" and "sends"."platform_id" is null;--> statement-breakpoint
 CREATE INDEX "sends_on_platform" ON "sends" USING btree ("platform_id") WHERE "sends"."platform_id" is not null;--> statement-breakpoint
 CREATE INDEX "sends_of_broadcast" ON "sends" USING btree ("automation_id") WHERE "sends"."source" = 'broadcast';--> statement-breakpoint
-CREATE INDEX "sends_search" ON "sends" USING gin ("search_text" gin_trgm_ops) WHERE "sends"."search_text" is not null;--> statement-breakpoint
+CREATE INDEX "sends_search" ON "sends" USING gin (letter_pairs("search_text")) WHERE "sends"."search_text" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "sends_once" ON "sends" USING btree ("account_id","dedupe_key") WHERE "sends"."dedupe_key" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "subscribers_on_platform" ON "subscribers" USING btree ("account_id","platform_user_id");--> statement-breakpoint
 CREATE INDEX "subscribers_newest" ON "subscribers" USING btree ("account_id","id");--> statement-breakpoint
@@ -425,4 +429,4 @@ CREATE INDEX "entries_of_origin" ON "entries" USING btree ("origin_id");--> stat
 CREATE INDEX "phrasings_of_entry" ON "phrasings" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "phrasings_of_origin" ON "phrasings" USING btree ("origin_id");--> statement-breakpoint
 CREATE INDEX "phrasings_to_embed" ON "phrasings" USING btree ("account_id","model") WHERE "phrasings"."wants_vector";--> statement-breakpoint
-CREATE INDEX "phrasings_learned" ON "phrasings" USING btree ("learned_from") WHERE "phrasings"."learned_from" is not null;
+CREATE INDEX "phrasings_learned" ON "phrasings" USING btree ("account_id","learned_from") WHERE "phrasings"."learned_from" is not null;

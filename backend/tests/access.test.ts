@@ -60,6 +60,11 @@ test('every route is closed to a stranger, and every object to another owner', a
     triggers: trigger.id,
     sends: (await owner.api('getDashboard')).upcoming[0].id,
     knowledge: (await owner.all('listKnowledge'))[0].id,
+    phrasings: (
+      await world.sql('update phrasings set learned_from = id where account_id = $1 returning id', [
+        owner.id,
+      ])
+    )[0].id,
     auth: 'key',
     flows: await made('createFlow', {
       kind: 'flow',

@@ -143,6 +143,16 @@ describe('what a person asks of the agent', () => {
     expect(await owner.reasons('skipped')).toEqual(['duplicate']);
   });
 
+  test('a conversation is greeted once', async () => {
+    const owner = await world.newOwner({ hasFaq: true, mode: 'auto' });
+    await owner.api('updateVoice', { greeting: 'Ahoy' });
+    for (const text of [SHIPPING, HOURS]) {
+      owner.dm(text);
+      await world.advance(MINUTE);
+    }
+    expect(owner.delivered().map(({ text }) => text.startsWith('Ahoy'))).toEqual([true, false]);
+  });
+
   test('"stop" stops what is waiting, "start" lifts it, and they apply in Instagram’s order', async () => {
     const owner = await answering({ replyDelaySec: 30 });
     await ask(owner);
@@ -183,13 +193,21 @@ describe('the inbox', () => {
       (await owner.all('listConversations', { q, limit: 1 }))
         .map(({ username }) => username.split('.')[0])
         .sort();
-    expect(await Promise.all(['cafe', 'цена', '50%', 'o_', 'BO', "' or 1=1"].map(found))).toEqual([
+    expect(
+      await Promise.all(
+        ['cafe', 'цена', '50%', 'o_', 'BO', "' or 1=1", 'Ц', 'я ц', '\\', '\u0301?'].map(found),
+      ),
+    ).toEqual([
       ['ana'],
       ['bo_b'],
       ['ana'],
       ['bo_b'],
       ['bo_b', 'box'],
       [],
+      ['bo_b'],
+      ['bo_b'],
+      [],
+      ['ana', 'bo_b', 'box'],
     ]);
   });
 

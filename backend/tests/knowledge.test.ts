@@ -49,24 +49,6 @@ describe('uploads', () => {
 describe('answers', () => {
   const ask = (owner, text) => owner.api('runSandbox', { text });
 
-  test('an approved question is learned, and goes when its file is deleted', async () => {
-    const owner = await world.newOwner({ hasFaq: true });
-    const question = 'can the mugs go in the dishwasher';
-    owner.comment(question);
-    await world.settle();
-    const [draft] = await owner.drafts();
-    await owner.api('approveDraft', {}, draft.id);
-    await world.advance(MINUTE);
-    expect((await ask(owner, question)).confidence).toBeGreaterThan(draft.confidence);
-
-    const [file] = await owner.all('listKnowledge');
-    await owner.api('deleteKnowledge', {}, file.id);
-    expect(await ask(owner, question)).toMatchObject({ source: null });
-    expect(await world.sql('select 1 from phrasings where account_id = $1', [owner.id])).toEqual(
-      [],
-    );
-  });
-
   test('a typed answer is listed and answers its own account only', async () => {
     const [owner, other] = [await world.newOwner({ mode: 'auto' }), await world.newOwner()];
     const question = 'Is there parking?';

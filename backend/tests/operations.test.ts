@@ -86,6 +86,25 @@ test('a backup taken while the server runs restores whole, switched off, with it
   await owner.trigger({ dmText: 'Héllo "there"\n\t😍' });
   for (const text of ['price', 'Is this one glazed?']) owner.comment(text);
   await world.settle();
+  const flow = await owner.api('createFlow', {
+    kind: 'flow',
+    name: 'F',
+    active: true,
+    steps: [
+      { id: 'a', kind: 'wait', waitMin: 1 },
+      { id: 'b', kind: 'message', text: 'Hi' },
+    ],
+  });
+  await owner.api('startFlow', { flowId: flow.id }, (await owner.all('listSubscribers'))[0].id);
+  for (const ms of [1, DAY])
+    await owner.api('createBroadcast', {
+      filter: { tags: ['none'] },
+      text: 'Sale',
+      sendAt: new Date(world.clock.now().getTime() + ms).toISOString(),
+    });
+  await world.settle();
+  // The wait ends between the backup and the restore, which runs on real time.
+  await world.sql('update flow_runs set wake_at = $1', [new Date(world.clock.now().getTime() + 1)]);
   const file = join(world.settings.DATA_DIR, 'backup.gz');
   expect(await runCli(world.settings, ['backup', file])).toMatchObject({ code: 0 });
   expect((await runCli(world.settings, ['restore', file])).code).toBe(1);
@@ -113,6 +132,11 @@ test('a backup taken while the server runs restores whole, switched off, with it
   expect(
     await rows('select enabled, state from accounts a join sends on account_id = a.id'),
   ).toEqual([{ enabled: false, state: 'unconfirmed' }]);
+  expect(await rows('select state from broadcasts order by send_at')).toEqual([
+    { state: 'cancelled' },
+    { state: 'scheduled' },
+  ]);
+  expect(await rows('select reason from flow_runs')).toEqual([{ reason: { code: 'restored' } }]);
   await db.close();
 });
 

@@ -83,6 +83,9 @@ export type DraftThread = z.infer<typeof DraftThread>;
 
 const Versioned = z.object({ version: z.int().optional() });
 
+/** With `remember`, the text becomes an answer of the agent's once it has been posted. */
+const Edit = Versioned.extend({ text: ReplyText, remember: z.boolean().optional() });
+
 export const BulkDecision = z.object({
   action: z.enum(['approve', 'reject', 'undo']),
   drafts: z
@@ -157,7 +160,7 @@ export const draftRoutes = defineRoutes({
     method: 'PATCH',
     path: '/drafts/:id',
     summary: 'Approve with new text',
-    body: Versioned.extend({ text: ReplyText }),
+    body: Edit,
     response: Draft,
   },
   undoDraft: {
@@ -178,7 +181,7 @@ export const draftRoutes = defineRoutes({
     method: 'POST',
     path: '/drafts/:id/send-as-mine',
     summary: 'Send a DM draft as the owner’s own message, outside the DM limit',
-    body: Versioned.extend({ text: ReplyText.optional() }),
+    body: Edit.partial(),
     response: Draft,
   },
   retryDraft: {

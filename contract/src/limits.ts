@@ -9,6 +9,8 @@ export const LIMITS = {
   replyDelaySec: { min: 0, max: 600, default: 30 },
   dmLimitPerPerson: { min: 1, max: 50, default: 5 },
   undoMs: 5000,
+  /** A DM draft with this long left goes to the top of the queue, and the owner is told. */
+  expiringSoonMs: 2 * 60 * 60 * 1000,
   minReviewsForEvidence: 20,
   passwordChars: { min: 8 },
   passwordBytes: 72,

@@ -46,6 +46,7 @@ const WORDING = {
   no_answer: 'This person did not write back within 7 days, so the flow ended',
   flow_not_started: 'This person is already in that flow, or it is switched off',
   disconnected: 'The account was disconnected',
+  restored: 'Ended when a backup was restored, since it may have gone on after it',
 
   // Waiting or failed
   window_closed: 'Instagram’s time to reply has passed',

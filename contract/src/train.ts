@@ -33,7 +33,7 @@ export type BrandVoice = z.infer<typeof BrandVoice>;
 
 export const UploadType = z.enum(['pdf', 'docx', 'txt', 'csv']);
 export type UploadType = z.infer<typeof UploadType>;
-/** An `answer` was typed in the app. */
+/** An `answer` was typed in the app, or remembered from an edited reply. */
 export const KnowledgeType = z.enum([...UploadType.options, 'answer']);
 export type KnowledgeType = z.infer<typeof KnowledgeType>;
 export const KnowledgeStatus = z.enum(['uploading', 'processing', 'ready', 'failed']);
@@ -59,6 +59,8 @@ export const KnowledgeFile = z.object({
   sizeBytes: z.int(),
   status: KnowledgeStatus,
   chunkCount: z.int(),
+  /** The text of an `answer`, whose `name` is its question. */
+  answer: z.string().nullable(),
   error: z.string().nullable(),
   indexedPercent: z.int(),
   createdAt: Timestamp,
@@ -70,6 +72,10 @@ export const AnswerInput = z.object({
   answer: typedText(700).min(1, 'Write the answer.'),
 });
 export type AnswerInput = z.infer<typeof AnswerInput>;
+
+/** A follower's question that was learned when the owner approved this answer to it. */
+export const LearnedQuestion = z.object({ id: Id, question: z.string(), answer: z.string() });
+export type LearnedQuestion = z.infer<typeof LearnedQuestion>;
 
 export const SandboxInput = z.object({ text: ReplyText, channel: Channel.default('comment') });
 export type SandboxInput = z.infer<typeof SandboxInput>;
@@ -103,7 +109,7 @@ export const trainRoutes = defineRoutes({
   listKnowledge: {
     method: 'GET',
     path: '/accounts/:id/knowledge',
-    summary: 'Files and typed answers, newest first',
+    summary: 'Files, and typed and remembered answers, newest first',
     query: PageQuery,
     response: pageOf(KnowledgeFile),
   },
@@ -125,6 +131,19 @@ export const trainRoutes = defineRoutes({
     method: 'DELETE',
     path: '/knowledge/:id',
     summary: 'Delete a file with its answers and learned phrasings',
+    response: Done,
+  },
+  listLearned: {
+    method: 'GET',
+    path: '/accounts/:id/knowledge/learned',
+    summary: 'Questions learned from approvals, newest first',
+    query: PageQuery,
+    response: pageOf(LearnedQuestion),
+  },
+  forgetLearned: {
+    method: 'DELETE',
+    path: '/phrasings/:id',
+    summary: 'Forget a learned question',
     response: Done,
   },
   runSandbox: {

@@ -9,7 +9,7 @@ export type BlindSpot =
 
 export interface Comparison {
   question: string;
-  /** The caption, or what the person said last. */
+  /** The post's caption, or empty. */
   context: string;
   entry: IndexedEntry;
   phrasing: Phrasing;
@@ -127,6 +127,7 @@ function swapsSubject(comparison: Comparison, said: Set<string>): boolean {
  * by the entry's title, because an approved "how much?" was about the post that it was asked under.
  */
 export function lacksSubject({ question, context, entry }: Comparison): boolean {
+  if (typeof entry.onlyUnder === 'string') return context === '' || context !== entry.onlyUnder;
   const asked = terms(question);
   const points = /\b(?:this|these|that|those)\b/i.test(question) && entry.kind === 'row';
   const isBare =

@@ -11,7 +11,7 @@ import { answerFromRow, matchRow } from './row-match.ts';
 
 export interface Question {
   text: string;
-  /** The caption, or what the person said last. */
+  /** The post's caption, or empty. */
   context: string;
 }
 
@@ -59,12 +59,13 @@ function factsOf(entry: IndexedEntry, question: string): string {
 }
 
 function matchVerbatim(index: KnowledgeIndex, { text, context }: Question): Match | null {
-  const [first, ...others] = index.verbatim(text);
+  const same = index.verbatim(text);
+  const fitting = same.filter((each) => !lacksSubject({ question: text, context, ...each }));
+  const first = fitting[0] ?? same[0];
   if (!first) return null;
-  const isDoubtful =
-    others.some(({ entry }) => entry.answer !== first.entry.answer) ||
-    lacksSubject({ question: text, context, ...first });
-  return { ...first, confidence: isDoubtful ? BLIND_SPOT_CAP : VERBATIM };
+  const isSure =
+    fitting.length > 0 && fitting.every(({ entry }) => entry.answer === first.entry.answer);
+  return { ...first, confidence: isSure ? VERBATIM : BLIND_SPOT_CAP };
 }
 
 function matchFaq(

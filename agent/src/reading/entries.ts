@@ -38,7 +38,7 @@ export function passageEntry(heading: string | null, text: string, location: str
   return entry({ kind: 'passage', title: heading ?? text, location, answer: text, phrasings });
 }
 
-/** The entry for a question and answer that the owner typed or asked to remember. */
+/** The entry for a question and answer that the owner typed. */
 export function entryFromAnswer(typed: { question: string; answer: string }): Entry {
   return faqEntry([typed.question], typed.answer, null);
 }

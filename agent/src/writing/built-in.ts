@@ -24,7 +24,8 @@ function pick(options: string[], seed: number, purpose: string): string {
   return options[roll % options.length] ?? '';
 }
 
-function withName(text: string, username: string | null): string {
+/** A greeting or sign-off with the person's name filled in. */
+export function withName(text: string, username: string | null): string {
   return tidy(text.replace(/ ?\{name\}/gi, () => (username ? ` ${username}` : '')));
 }
 

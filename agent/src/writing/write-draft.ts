@@ -64,11 +64,6 @@ function answerPlan(input: DraftInput, labels: Labels, finding: Finding): Plan |
   };
 }
 
-/** What "this" may point to: the post, or in a DM the message before. */
-function contextOf({ caption, thread, text }: DraftInput): string {
-  return caption ?? thread.findLast((message) => message.text !== text)?.text ?? '';
-}
-
 async function plan(input: DraftInput, find: Find): Promise<Plan> {
   const labels = labelText(input.text);
   const talk = smallTalkOf(input.text, labels);
@@ -76,7 +71,8 @@ async function plan(input: DraftInput, find: Find): Promise<Plan> {
     return linePlan(input, talk, 'thank', CONFIDENCE.praise);
   }
   const text = withoutMentions(input.text.slice(0, MESSAGE_CHARS));
-  const finding = await find({ text, context: contextOf(input) });
+  // In a DM "this" may be a photo or a shared post, so only a caption is trusted to name it.
+  const finding = await find({ text, context: input.caption ?? '' });
   // Small talk and complaints keep their own reply unless the knowledge clearly has a better one.
   const floor = talk || labels.isComplaint ? CONFIDENCE.mixedPraise : WORTH_SHOWING;
   const answer = finding && finding.confidence >= floor && answerPlan(input, labels, finding);

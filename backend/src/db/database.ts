@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
@@ -11,6 +10,7 @@ import { repeat } from '../repeat.ts';
 import { openEmbedded, type Embedded } from './embedded.ts';
 import { createBoss, type JobName, type JobPayloads } from './jobs.ts';
 import { BEGIN_BY_KEY, preparing } from './prepared.ts';
+import { Turns } from './turns.ts';
 import { runUpkeep } from './upkeep.ts';
 
 export type Queryable = Omit<NodePgDatabase, 'transaction'>;
@@ -32,18 +32,13 @@ export interface Database {
   workers: Map<JobName, string>;
   /** Background transactions take turns, so a request waits for one at most. */
   transaction<T>(work: (tx: Tx) => Promise<T>, options?: { isBackground?: boolean }): Promise<T>;
-  /** Runs intake's one statement. Background work gives way while these keep coming. */
-  intake<T>(write: (db: Queryable) => Promise<T>): Promise<T>;
+  /** Runs intake's one statement for a group of webhooks. Background work gives way to a flood. */
+  intake<T>(webhooks: number, write: (db: Queryable) => Promise<T>): Promise<T>;
   close(): Promise<void>;
 }
 
 const MIGRATION_LOCK = 7_416_001;
 const UPKEEP_MS = 2 * SECOND;
-/** While webhooks pour in, background work rests for this many times as long as it last ran. */
-const GIVE_WAY = 3;
-const MAX_GIVE_WAY_MS = 200;
-/** Fewer commits than this during one background transaction is a trickle, which needs no room made. */
-const BUSY_INTAKE = 2;
 const ORM_OPTIONS = { casing: 'snake_case' } as const;
 
 function createPool(config: Config, embedded: Embedded | null, log: Logger): pg.Pool {
@@ -140,35 +135,18 @@ export async function openDatabase(
     return result;
   }
 
-  let intakeCommits = 0;
-  let turn: Promise<unknown> = Promise.resolve();
-  function inTurn<T>(work: (tx: Tx) => Promise<T>): Promise<T> {
-    let startedAt = 0;
-    const result = turn.then(() => {
-      startedAt = performance.now();
-      return transact(work, true);
-    });
-    turn = result
-      .catch(() => undefined)
-      .then(async () => {
-        const isBusy = intakeCommits >= BUSY_INTAKE;
-        intakeCommits = 0;
-        if (isBusy)
-          await setTimeout(Math.min(MAX_GIVE_WAY_MS, GIVE_WAY * (performance.now() - startedAt)));
-      });
-    return result;
-  }
-
+  const turns = new Turns();
   return {
     orm: drizzle(pool, ORM_OPTIONS),
     pool,
     boss,
     embedded,
     workers,
-    transaction: (work, { isBackground } = {}) => (isBackground ? inTurn(work) : transact(work)),
-    async intake(write) {
+    transaction: (work, { isBackground } = {}) =>
+      isBackground ? turns.take(() => transact(work, true)) : transact(work),
+    async intake(webhooks, write) {
       const client = await pool.connect();
-      intakeCommits += 1;
+      turns.noteIntake(webhooks);
       return write(ormsOf(client).prepared).finally(() => client.release());
     },
     async close() {

@@ -6,7 +6,7 @@ import { PgBoss } from 'pg-boss';
 export interface JobPayloads {
   'read-file': { fileId: string };
   'embed-knowledge': { accountId: string };
-  'learn-phrasing': { draftId: string };
+  'learn-from-review': { draftId: string };
   'sync-posts': { accountId: string; mediaId: string; adMediaId: string | null };
   'fetch-profiles': { subscriberIds: string[] };
   sweep: object;

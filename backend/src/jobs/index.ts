@@ -7,7 +7,8 @@ import { accountsLackingVectors } from '../repositories/knowledge.repository.ts'
 import { sendingPause } from '../rules/pause.ts';
 import { checkConnection } from '../services/connection.service.ts';
 import { prune } from '../services/events.service.ts';
-import { embedKnowledge, learnPhrasing, readFile } from '../services/indexing.service.ts';
+import { embedKnowledge, readFile } from '../services/indexing.service.ts';
+import { learnFromReview } from '../services/learning.service.ts';
 import { notifyOwners } from '../services/notifications.service.ts';
 import { checkReceipts } from '../services/push.service.ts';
 import { fetchProfiles, notePost, sweep } from '../services/sweep.service.ts';
@@ -29,7 +30,7 @@ async function checkConnections(ctx: Context): Promise<void> {
 export const JOBS: { [N in JobName]: Job<N> } = {
   'read-file': { run: (ctx, { fileId }) => readFile(ctx, fileId) },
   'embed-knowledge': { run: (ctx, { accountId }) => embedKnowledge(ctx, accountId) },
-  'learn-phrasing': { run: (ctx, { draftId }) => learnPhrasing(ctx, draftId) },
+  'learn-from-review': { run: (ctx, { draftId }) => learnFromReview(ctx, draftId) },
   'sync-posts': { run: notePost },
   'fetch-profiles': { run: (ctx, { subscriberIds }) => fetchProfiles(ctx, subscriberIds) },
   sweep: { run: sweep, cron: '*/10 * * * *' },

@@ -76,7 +76,39 @@ async function load(tx: Tx, lines: AsyncIterable<string>): Promise<void> {
   if (!header) throw new Error('no content');
 }
 
-/** Restores into an empty database. Whatever was waiting may have gone out since the backup, so it is not sent again. */
+/** Whatever was waiting may have gone out since the backup, so none of it is sent again. */
+async function haltRestored(tx: Tx, now: Date): Promise<void> {
+  await tx.update(schema.accounts).set({
+    enabled: false,
+    switchedAt: now,
+    switchVersion: sql`switch_version + 1`,
+    sweptAt: now,
+  });
+  await tx
+    .update(schema.sends)
+    .set({
+      state: 'unconfirmed',
+      reason: { code: 'unconfirmed' },
+      wasUnconfirmed: true,
+      wasResent: true,
+      claimedAt: now,
+      dueAt: now,
+    })
+    .where(sql`state in ('waiting', 'stopped', 'sending', 'unconfirmed')`);
+  await tx
+    .update(schema.broadcasts)
+    .set({ state: 'cancelled', wakeAt: null })
+    .where(sql`state = 'sending' or wake_at <= ${now}`);
+  // Only a run that is still in a wait step cannot have moved on since.
+  await tx
+    .update(schema.flowRuns)
+    .set({ endedAt: now, wakeAt: null, reason: { code: 'restored' } })
+    .where(
+      sql`ended_at is null and (awaiting_since is not null or wake_at is null or wake_at <= ${now})`,
+    );
+}
+
+/** Restores into an empty database. */
 export async function restore(db: Database, file: string, now: Date): Promise<void> {
   await db.transaction(async (tx) => {
     if ((await tx.$count(schema.users)) > 0)
@@ -92,22 +124,6 @@ export async function restore(db: Database, file: string, now: Date): Promise<vo
             `${file} is missing, damaged or not a Reply Agent backup. Nothing was restored.`,
           );
     });
-    await tx.update(schema.accounts).set({
-      enabled: false,
-      switchedAt: now,
-      switchVersion: sql`switch_version + 1`,
-      sweptAt: now,
-    });
-    await tx
-      .update(schema.sends)
-      .set({
-        state: 'unconfirmed',
-        reason: { code: 'unconfirmed' },
-        wasUnconfirmed: true,
-        wasResent: true,
-        claimedAt: now,
-        dueAt: now,
-      })
-      .where(sql`state in ('waiting', 'stopped', 'sending', 'unconfirmed')`);
+    await haltRestored(tx, now);
   });
 }

@@ -4,7 +4,7 @@ import { broadcasts, subscribers, type BroadcastRow } from '../db/schema/index.t
 import { tallyBroadcasts } from '../repositories/automations.repository.ts';
 import { anyOf } from '../repositories/sql.ts';
 import { findSubscribers, inAudience } from '../repositories/subscribers.repository.ts';
-import { isWindowOpen } from '../rules/windows.ts';
+import { isDmWindowOpen } from '../rules/windows.ts';
 import type { Ledger } from './ledger.ts';
 import { addSend } from './outbox.ts';
 
@@ -28,7 +28,7 @@ async function advance(ledger: Ledger, broadcast: BroadcastRow): Promise<void> {
     : [];
   const last = people.at(-1);
   if (last) {
-    const reachable = people.filter((person) => isWindowOpen('dm', person, null, ledger.now));
+    const reachable = people.filter((person) => isDmWindowOpen(person, ledger.now));
     for (const person of reachable)
       addSend(ledger, person, null, {
         kind: 'dm',

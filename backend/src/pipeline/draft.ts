@@ -33,8 +33,9 @@ async function write(
 ): Promise<AgentDraft | null> {
   if (!account) return null;
   try {
-    // Only a model server reads the thread.
-    const thread = ctx.config.llm ? await threadBefore(ctx.db.orm, item, THREAD_LINES) : [];
+    // The built-in writer reads only a DM's thread, to greet once.
+    const isThreadRead = ctx.config.llm !== null || item.kind === 'dm';
+    const thread = isThreadRead ? await threadBefore(ctx.db.orm, item, THREAD_LINES) : [];
     return await writeDraft(ctx, account, {
       channel: refTypeOf(item),
       text: item.text,
@@ -77,6 +78,7 @@ function fileDraft(
     reason: null,
     decision: null,
     decidedAt: null,
+    isRemembered: false,
     batchId: null,
     sendId: null,
     urgency: draftUrgency(item, written.kind),

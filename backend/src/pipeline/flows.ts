@@ -3,7 +3,7 @@ import { DAY, MINUTE, shift } from '../clock.ts';
 import { flowRuns, subscribers, type FlowRow, type SubscriberRow } from '../db/schema/index.ts';
 import { dueRuns, takesPrivateReply, type DueRun } from '../repositories/automations.repository.ts';
 import { findItems } from '../repositories/items.repository.ts';
-import { isWindowOpen, PRIVATE_REPLY_WINDOW_MS } from '../rules/windows.ts';
+import { isDmWindowOpen, PRIVATE_REPLY_WINDOW_MS } from '../rules/windows.ts';
 import type { Ledger } from './ledger.ts';
 import { addSend } from './outbox.ts';
 
@@ -18,7 +18,7 @@ function endRun(ledger: Ledger, { run }: DueRun, reason: Reason | null): void {
 async function sendStep(ledger: Ledger, due: DueRun, flow: FlowRow, step: FlowStep): Promise<void> {
   const { run, person } = due;
   const { now } = ledger;
-  const canDm = isWindowOpen('dm', person, null, now);
+  const canDm = isDmWindowOpen(person, now);
   if (!canDm) await ledger.flush();
   const comment = canDm
     ? null

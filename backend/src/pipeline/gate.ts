@@ -10,6 +10,7 @@ import {
 } from '../repositories/sends.repository.ts';
 import { dmMeter } from '../rules/dm-limit.ts';
 import { checkGate, senderOf } from '../rules/gate.ts';
+import { AT_ONCE } from '../rules/pacing.ts';
 import { sendingPause } from '../rules/pause.ts';
 import type { Ledger } from './ledger.ts';
 import { applyVerdict } from './outbox.ts';
@@ -20,19 +21,21 @@ export const BUDGETS = {
   public_reply: { perHour: 'publicRepliesPerHour', roomAt: 'publicBudgetAt' },
 } as const;
 
-/** The lanes worth reading: one that could only be told to wait is left alone. */
+const ANY_PRIORITY = 9;
+
+/** The lanes worth reading. Sends that could only be told to wait are left alone, however many. */
 function lanesOf(account: AccountRow, now: Date): Lane[] {
-  const lane = (kind: SendKind, only: Lane['only']): Lane => ({
+  const lane = (kind: SendKind, isOpen: boolean): Lane => ({
     accountId: account.id,
     kind,
-    only,
+    upToPriority: isOpen ? ANY_PRIORITY : AT_ONCE,
   });
-  if (sendingPause(account, now)) return [lane('dm', 'owner')];
+  if (sendingPause(account, now)) return [lane('dm', false)];
   const hasRoom = (roomAt: Date | null): boolean => !roomAt || roomAt <= now;
   return [
-    lane('dm', null),
-    lane('private_reply', hasRoom(account.privateBudgetAt) ? null : 'live'),
-    ...(hasRoom(account.publicBudgetAt) ? [lane('public_reply', null)] : []),
+    lane('dm', true),
+    lane('private_reply', hasRoom(account.privateBudgetAt)),
+    ...(hasRoom(account.publicBudgetAt) ? [lane('public_reply', true)] : []),
   ];
 }
 

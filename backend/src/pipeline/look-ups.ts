@@ -4,6 +4,7 @@ import type { Context } from '../context.ts';
 import { accounts, sends } from '../db/schema/index.ts';
 import { findAccounts } from '../repositories/accounts.repository.ts';
 import { findOutgoing, knownPlatformIds, type Outgoing } from '../repositories/sends.repository.ts';
+import { sendingPause } from '../rules/pause.ts';
 import { accessFor } from './access.ts';
 import { withLedger } from './ledger.ts';
 import { endSend } from './outbox.ts';
@@ -18,7 +19,8 @@ export async function lookUp(
   { send, person, item }: Outgoing,
 ): Promise<string | null> {
   const [account] = await findAccounts(ctx.db.orm, eq(accounts.id, send.accountId));
-  if (!account) return null;
+  // Calling while throttled lengthens the block.
+  if (!account || sendingPause(account, ctx.clock.now())) return null;
   try {
     const request = {
       kind: send.kind,

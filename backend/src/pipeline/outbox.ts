@@ -12,7 +12,7 @@ import {
   type SubscriberRow,
 } from '../db/schema/index.ts';
 import { findOutgoing, isUnsent, type Outgoing } from '../repositories/sends.repository.ts';
-import type { Verdict } from '../rules/gate.ts';
+import { expiryOf, type Verdict } from '../rules/gate.ts';
 import { sendPriority } from '../rules/pacing.ts';
 import { foldText } from '../rules/text.ts';
 import type { Ledger } from './ledger.ts';
@@ -35,7 +35,7 @@ type NewSend = Pick<SendRow, 'kind' | 'source'> &
 /** Puts a send in the outbox. It goes out only through the gate, and no sooner than it is due. */
 export function addSend(
   ledger: Ledger,
-  person: Pick<SubscriberRow, 'id' | 'accountId'>,
+  person: SubscriberRow,
   item: ItemRow | null,
   fields: NewSend,
 ): SendRow {
@@ -64,8 +64,10 @@ export function addSend(
     createdAt: ledger.now,
     dueAt: ledger.now,
     claimedAt: null,
+    expiresAt: null,
     ...fields,
   };
+  send.expiresAt = expiryOf({ send, person, item });
   ledger.insert(sends, send);
   if (send.dueAt <= ledger.now) ledger.signal('sendsDue', send.accountId);
   return send;
@@ -89,6 +91,7 @@ export function holdDraft(
     heldReason: reason.code,
     reason: null,
     decision: null,
+    isRemembered: false,
     batchId: null,
     sendId: null,
   });
@@ -168,8 +171,8 @@ export function markSent(ledger: Ledger, outgoing: Outgoing, platformId: string 
   });
   if (isDm) ledger.update(subscribers, person, { lastMessageAt: ledger.now });
   if (draft) changeDraft(ledger, draft, { state: 'posted', reason: null, sendId: send.id });
-  if (draft?.entryId && draft.decision === 'approved')
-    ledger.enqueue('learn-phrasing', { draftId: draft.id });
+  if (draft?.isRemembered || (draft?.entryId && draft.decision === 'approved'))
+    ledger.enqueue('learn-from-review', { draftId: draft.id });
   ledger.event('posted', draft ? 'draft' : 'send', draft ?? send);
   followUp(ledger, outgoing);
 }

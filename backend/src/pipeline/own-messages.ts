@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { DAY, HOUR, shift } from '../clock.ts';
 import { items, sends, subscribers, type SubscriberRow } from '../db/schema/index.ts';
 import type { CommentEvent } from '../instagram/types.ts';
-import { findItemsWithPeople } from '../repositories/items.repository.ts';
+import { findItemsWithPeople, isInThread } from '../repositories/items.repository.ts';
 import { findOutgoing, knownPlatformIds, type Outgoing } from '../repositories/sends.repository.ts';
 import { anyOf } from '../repositories/sql.ts';
 import { isSameText, mentionsIn } from '../rules/text.ts';
@@ -45,9 +45,11 @@ async function recordOwnerComment(
   event: CommentEvent,
 ): Promise<void> {
   if (!event.parentId) return;
-  const inThread = sql`${items.accountId} = ${accountId} and (${items.platformId} = ${event.parentId}
-    or (${items.threadId} = ${event.parentId} and ${items.threadId} <> ${items.platformId}))`;
-  const thread = await findItemsWithPeople(ledger.tx, inThread, MAX_THREAD);
+  const thread = await findItemsWithPeople(
+    ledger.tx,
+    isInThread(accountId, event.parentId),
+    MAX_THREAD,
+  );
   const mentions = mentionsIn(event.text);
   const addressed = thread.filter(({ person }) =>
     mentions.includes(person.username?.toLowerCase() ?? ''),

@@ -1,12 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { SECOND, shift } from '../clock.ts';
 import type { Context } from '../context.ts';
-import { drafts, items, sends, subscribers } from '../db/schema/index.ts';
+import { drafts, sends } from '../db/schema/index.ts';
 import { closesBy, findDrafts } from '../repositories/drafts.repository.ts';
 import { findOutgoing, isUnsent, type Outgoing } from '../repositories/sends.repository.ts';
 import { anyOf } from '../repositories/sql.ts';
-import { checkExpiry } from '../rules/gate.ts';
-import { DM_WINDOW_MS, PRIVATE_REPLY_WINDOW_MS, STALE_PUBLIC_REPLY_MS } from '../rules/windows.ts';
+import { checkExpiry, expiryOf } from '../rules/gate.ts';
 import { withLedger, type Ledger } from './ledger.ts';
 import { applyVerdict, endDraft } from './outbox.ts';
 import { markUnconfirmed } from './settle.ts';
@@ -43,13 +42,11 @@ async function forEachSend(
 }
 
 async function endExpired(ctx: Context, now: Date): Promise<void> {
-  const mayBeOver = sql`${isUnsent} and case ${sends.kind}
-    when 'dm' then ${subscribers.lastInboundAt} <= ${shift(now, -DM_WINDOW_MS)}
-    when 'private_reply' then ${items.at} <= ${shift(now, -PRIVATE_REPLY_WINDOW_MS)}
-    else ${sends.createdAt} <= ${shift(now, -STALE_PUBLIC_REPLY_MS)} and ${sends.source} <> 'approved' end`;
+  const mayBeOver = sql`${isUnsent} and ${sends.expiresAt} <= ${now}`;
   await forEachSend(ctx, mayBeOver, (ledger, outgoing) => {
     const verdict = checkExpiry({ ...outgoing, now: ledger.now });
     if (verdict) applyVerdict(ledger, outgoing, verdict);
+    else ledger.update(sends, outgoing.send, { expiresAt: expiryOf(outgoing) });
   });
 
   const accountIds = [

@@ -1,4 +1,4 @@
-import type { DraftFilter, ReasonCode } from '@reply-agent/contract';
+import { LIMITS, type DraftFilter, type ReasonCode } from '@reply-agent/contract';
 import { and, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { shift } from '../clock.ts';
 import type { Queryable } from '../db/database.ts';
@@ -14,7 +14,7 @@ import {
   type SendRow,
   type SubscriberRow,
 } from '../db/schema/index.ts';
-import { DM_WINDOW_MS, EXPIRING_SOON_MS } from '../rules/windows.ts';
+import { DM_WINDOW_MS } from '../rules/windows.ts';
 import { dmClaims } from './dm-limit.repository.ts';
 import { asDate, countWhere } from './sql.ts';
 
@@ -94,7 +94,7 @@ export async function queuePlaces(
     select * from (
       select urgency::int, id as lead, id from drafts where ${where} and state = 'pending' and source_type = 'comment'
       union all
-      select min(case when ${closesBy(shift(now, EXPIRING_SOON_MS))} then 0 else urgency end) over person, first_value(id) over person, id
+      select min(case when ${closesBy(shift(now, LIMITS.expiringSoonMs))} then 0 else urgency end) over person, first_value(id) over person, id
       from drafts where ${where} and state = 'pending' and source_type = 'dm'
       window person as (partition by subscriber_id order by id rows between unbounded preceding and unbounded following)) q
     where ${after ? sql`(urgency, lead, id) > (${after[0]}, ${after[1]}::uuid, ${after[2]}::uuid)` : sql`true`}

@@ -31,14 +31,22 @@ export function findConversations(
     .limit(limit);
 }
 
+/** The index's query for a text: all its pairs of letters, or for one letter any pair that it starts. */
+function pairsQuery(folded: string): string {
+  const letters = [...folded].map((letter) => letter.replace(/['\\]/, '\\$&'));
+  if (letters.length === 1) return `'${letters[0]}':*`;
+  return [...new Set(letters.slice(1).map((letter, i) => `'${letters[i]}${letter}'`))].join('&');
+}
+
 /** The two ways to find a text in conversations, in which `%` and `_` are plain characters. */
 export function searchFor(accountId: string, query: string): { byPerson: SQL; byIndex: SQL } {
-  const pattern = `%${foldText(query).replace(/[\\%_]/g, '\\$&')}%`;
+  const folded = foldText(query);
+  const pattern = `%${folded.replace(/[\\%_]/g, '\\$&')}%`;
   const inName = sql`lower(username) like ${pattern}`;
   const inTable = (table: string, scope: SQL): SQL =>
     sql`select subscriber_id from ${sql.identifier(table)} where ${scope} and search_text like ${pattern}`;
   const theirs = sql`subscriber_id = subscribers.id`;
-  const ours = sql`account_id = ${accountId}`;
+  const ours = sql`account_id = ${accountId} and letter_pairs(search_text) @@ ${pairsQuery(folded)}::tsquery`;
   return {
     byPerson: sql`(${inName} or exists (${inTable('items', theirs)} offset 0) or exists (${inTable('sends', theirs)} offset 0))`,
     byIndex: sql`(${inName} or id in (${inTable('items', ours)} union all ${inTable('sends', ours)}))`,

@@ -27,6 +27,12 @@ export function isMissed(accountId: string, since: Date): SQL {
     and ${items.withdrawn} is null and ${items.at} > ${since}`;
 }
 
+/** A top-level comment and its replies. The last test is what lets the replies' index be used. */
+export function isInThread(accountId: string, threadId: string | null): SQL {
+  return sql`${items.accountId} = ${accountId} and (${items.platformId} = ${threadId}
+    or (${items.threadId} = ${threadId} and ${items.threadId} <> ${items.platformId}))`;
+}
+
 export interface ItemWithPerson {
   item: ItemRow;
   person: SubscriberRow;
@@ -109,15 +115,15 @@ export async function threadBefore(
 ): Promise<ThreadLine[]> {
   const theirs =
     item.kind === 'dm'
-      ? sql`i.subscriber_id = ${item.subscriberId} and i.kind = 'dm'`
-      : sql`i.account_id = ${item.accountId} and (i.platform_id = ${item.threadId} or (i.thread_id = ${item.threadId} and i.thread_id <> i.platform_id))`;
+      ? sql`items.subscriber_id = ${item.subscriberId} and items.kind = 'dm'`
+      : isInThread(item.accountId, item.threadId);
   const ours =
     item.kind === 'dm'
       ? sql`s.subscriber_id = ${item.subscriberId} and s.kind <> 'public_reply'`
-      : sql`(s.subscriber_id, s.item_id) in (select i.subscriber_id, i.id from items i where ${theirs}) and s.kind = 'public_reply'`;
+      : sql`(s.subscriber_id, s.item_id) in (select items.subscriber_id, items.id from items where ${theirs}) and s.kind = 'public_reply'`;
   const { rows } = await db.execute<Omit<ThreadLine, 'at'> & { at: string }>(sql`
-    select i.id, false as "isOurs", p.username, i.text, i.at from items i join subscribers p on p.id = i.subscriber_id
-      where ${theirs} and (i.at, i.id) < (${item.at}, ${item.id}) and i.text <> ''
+    select items.id, false as "isOurs", p.username, items.text, items.at from items join subscribers p on p.id = items.subscriber_id
+      where ${theirs} and (items.at, items.id) < (${item.at}, ${item.id}) and items.text <> ''
     union all
     select s.id, true, null, s.text, coalesce(s.claimed_at, s.created_at) from sends s where ${ours} and s.state = 'sent' and s.text <> ''
     order by at desc, id desc limit ${limit}`);

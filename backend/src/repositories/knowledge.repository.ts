@@ -5,8 +5,8 @@ import {
   type Entry,
   type StoredEntry,
 } from '@reply-agent/agent';
-import type { BrandVoiceFields, PageQuery } from '@reply-agent/contract';
-import { and, desc, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
+import type { BrandVoiceFields, LearnedQuestion, PageQuery } from '@reply-agent/contract';
+import { and, desc, eq, getTableColumns, gt, isNotNull, lt, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database.ts';
 import { newId } from '../db/schema/columns.ts';
 import { accounts, entries, knowledgeFiles, phrasings, voices } from '../db/schema/index.ts';
@@ -63,10 +63,10 @@ export async function addEntries(
   const shared = { accountId: origin.accountId, originId: origin.id };
   const batch = new WriteBatch();
   let room = await vectorRoom(db, origin.accountId);
-  for (const { kind, title, answer, location, phrasings: texts } of added) {
+  for (const { kind, title, answer, location, onlyUnder = null, phrasings: texts } of added) {
     const id = newId();
     const source = `${origin.name} · ${kind === 'passage' ? (location ?? title) : title}`;
-    batch.insert(entries, { ...shared, id, kind, title, answer, source });
+    batch.insert(entries, { ...shared, id, kind, title, answer, source, onlyUnder });
     for (const text of texts) {
       batch.insert(phrasings, {
         ...shared,
@@ -89,7 +89,52 @@ export async function removeEntries(db: Queryable, originId: string): Promise<vo
   await db.delete(entries).where(eq(entries.originId, originId));
 }
 
-/** Forgets what was learned from a message that has been unsent. */
+/** Removes files or answers, with their entries. Returns whether there were any. */
+export async function removeOrigins(db: Queryable, ids: string[]): Promise<boolean> {
+  const removed = await db
+    .delete(knowledgeFiles)
+    .where(anyOf(knowledgeFiles.id, ids))
+    .returning({ id: knowledgeFiles.id });
+  for (const { id } of removed) await removeEntries(db, id);
+  return removed.length > 0;
+}
+
+/** The ids of the account's own answers to this very question, which a newer one replaces. */
+export async function sameAnswers(
+  db: Queryable,
+  accountId: string,
+  entry: Entry,
+): Promise<string[]> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select f.id from knowledge_files f join entries e on e.origin_id = f.id
+    where f.account_id = ${accountId} and f.type = 'answer' and lower(f.name) = lower(${entry.title})
+      and e.only_under is not distinct from ${entry.onlyUnder ?? null} and e.only_under is distinct from ''`);
+  return rows.map((row) => row.id);
+}
+
+/** A page, plus one, of the questions that were learned from approvals, newest first. */
+export function findLearned(
+  db: Queryable,
+  accountId: string,
+  page: PageQuery,
+): Promise<LearnedQuestion[]> {
+  const cursor = readCursor(IdCursor, page.cursor);
+  return db
+    .select({ id: phrasings.id, question: phrasings.text, answer: entries.answer })
+    .from(phrasings)
+    .innerJoin(entries, eq(entries.id, phrasings.entryId))
+    .where(
+      and(
+        eq(phrasings.accountId, accountId),
+        isNotNull(phrasings.learnedFrom),
+        cursor ? lt(phrasings.id, cursor) : undefined,
+      ),
+    )
+    .orderBy(desc(phrasings.id))
+    .limit(page.limit + 1);
+}
+
+/** Forgets the phrasing or the answer that was learned from a message that has been unsent. */
 export async function forgetLearnedFrom(
   db: Queryable,
   accountId: string,
@@ -97,9 +142,10 @@ export async function forgetLearnedFrom(
 ): Promise<void> {
   const removed = await db
     .delete(phrasings)
-    .where(eq(phrasings.learnedFrom, itemId))
+    .where(and(eq(phrasings.accountId, accountId), eq(phrasings.learnedFrom, itemId)))
     .returning({ id: phrasings.id });
-  if (removed.length > 0) await raiseKnowledgeVersion(db, accountId);
+  if ((await removeOrigins(db, [itemId])) || removed.length > 0)
+    await raiseKnowledgeVersion(db, accountId);
 }
 
 /** An account's entries, a page at a time, leaving out those of a file that is still being stored. */
@@ -119,9 +165,9 @@ export async function* storedEntries(
       .limit(ENTRY_PAGE);
     if (rows.length === 0) return;
     const page = new Map(
-      rows.map(({ id, kind, title, answer, source }): [string, StoredEntry] => [
+      rows.map(({ id, kind, title, answer, source, onlyUnder }): [string, StoredEntry] => [
         id,
-        { id, kind, title, answer, source, phrasings: [] },
+        { id, kind, title, answer, source, onlyUnder, phrasings: [] },
       ]),
     );
     for (const row of await db
@@ -170,6 +216,7 @@ export async function saveVectors(
 
 export type FileSummary = Omit<typeof knowledgeFiles.$inferSelect, 'bytes'> & {
   indexedPercent: number;
+  answer: string | null;
 };
 
 /** A page of files, plus one, without their bytes. */
@@ -183,8 +230,11 @@ export function findFiles(
   const { bytes: _bytes, ...columns } = getTableColumns(knowledgeFiles);
   const indexedPercent = sql<number>`case when status <> 'ready' then 0 else (select coalesce(100 - ceil(100.0 * ${countWhere(lacksVector)} / nullif(count(*), 0)), 100)::int
     from phrasings p where p.origin_id = knowledge_files.id and p.wants_vector) end`;
+  const answer = sql<
+    string | null
+  >`case when type = 'answer' then (select e.answer from entries e where e.origin_id = knowledge_files.id) end`;
   return db
-    .select({ ...columns, indexedPercent })
+    .select({ ...columns, indexedPercent, answer })
     .from(knowledgeFiles)
     .where(
       and(

@@ -1,4 +1,4 @@
-import type { SendKind, SendSource } from '@reply-agent/contract';
+import type { SendKind } from '@reply-agent/contract';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { DAY, HOUR, shift } from '../clock.ts';
 import type { Queryable } from '../db/database.ts';
@@ -67,11 +67,11 @@ export function findOutgoing(
 
 export const isUnsent = sql`${sends.state} in ('waiting', 'stopped')`;
 
-/** One account's sends of one kind. With `only`, just that source is looked at. */
+/** One account's sends of one kind. */
 export interface Lane {
   accountId: string;
   kind: SendKind;
-  only: SendSource | null;
+  upToPriority: number;
 }
 
 /** The first due sends of each lane, leaving out a DM while another to that person is on its way. */
@@ -83,10 +83,10 @@ export function dueCandidates(
 ): Promise<Candidate[]> {
   const dayAgo = shift(now, -DAY);
   const due = sql`sends.id = any(array(
-    select w.id from json_to_recordset(${JSON.stringify(lanes)}::json) l("accountId" uuid, kind text, "only" text), lateral (
+    select w.id from json_to_recordset(${JSON.stringify(lanes)}::json) l("accountId" uuid, kind text, "upToPriority" smallint), lateral (
       select id from sends s
       where s.account_id = l."accountId" and s.kind = l.kind and s.state = 'waiting' and s.due_at <= ${now}
-        and (l."only" is null or s.source = l."only")
+        and s.priority <= l."upToPriority"
         and (s.kind = 'public_reply' or not exists (select 1 from sends b
           where b.subscriber_id = s.subscriber_id and b.claimed_at is not null and b.state = 'sending' and b.kind <> 'public_reply' offset 0))
       order by s.priority, s.due_at, s.id limit ${perLane}) w))`;

@@ -6,6 +6,7 @@ import { syncPosts } from '../pipeline/posts-sync.ts';
 import { Refusal } from '../refusal.ts';
 import { ownedPage } from '../repositories/rows.ts';
 import * as knowledge from '../services/knowledge.service.ts';
+import { forgetLearned, listLearned } from '../services/learning.service.ts';
 import { clearComment, hideComment, listFlagged } from '../services/moderation.service.ts';
 import { deletePlannedPost, listPosts, savePlannedPost } from '../services/posts.service.ts';
 import { deleteProduct, saveProduct } from '../services/products.service.ts';
@@ -41,6 +42,8 @@ export function contentHandlers(
       knowledge.uploadFile(ctx, account.id, ...(await readUpload(request))),
     addAnswer: ({ account, body }) => knowledge.addAnswer(ctx, account.id, body),
     deleteKnowledge: ({ account, params }) => knowledge.deleteFile(ctx, account.id, params.id),
+    listLearned: ({ account, query }) => listLearned(ctx, account.id, query),
+    forgetLearned: ({ account, params }) => forgetLearned(ctx, account.id, params.id),
 
     listPosts: ({ account, query }) => listPosts(ctx, account.id, query),
     syncPosts: ({ account }) => syncPosts(ctx, account),

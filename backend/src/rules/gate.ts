@@ -4,7 +4,7 @@ import type { AccountRow, ItemRow, SendRow, SubscriberRow } from '../db/schema/i
 import { settingsHold } from './decide.ts';
 import { checkDmLimit } from './dm-limit.ts';
 import { isAiPaused, sendingPause } from './pause.ts';
-import { isWindowOpen, STALE_PUBLIC_REPLY_MS } from './windows.ts';
+import { STALE_PUBLIC_REPLY_MS, windowEnd } from './windows.ts';
 
 export const PUBLIC_REPLIES_PER_PERSON_AND_POST = 3;
 
@@ -45,20 +45,22 @@ const stillWanted: Check = ({ item, text }, sender) => {
   return text === null ? { action: 'cancelled', reason: { code: 'automation_off' } } : null;
 };
 
+type Timed = Pick<GateFacts, 'send' | 'person' | 'item'>;
+
+/** When a send's time runs out, as things stand. The person writing again puts a DM's off. */
+export function expiryOf({ send, person, item }: Timed): Date | null {
+  return send.kind === 'public_reply' && send.source !== 'approved'
+    ? shift(send.createdAt, STALE_PUBLIC_REPLY_MS)
+    : windowEnd(send.kind, person, item);
+}
+
 /** Ends a send whose time has run out. The timer asks this too, while the account is paused. */
-export function checkExpiry({
-  send,
-  person,
-  item,
-  now,
-}: Pick<GateFacts, 'send' | 'person' | 'item' | 'now'>): Verdict | null {
-  if (!isWindowOpen(send.kind, person, item, now))
-    return { action: 'failed', reason: { code: 'window_closed' } };
-  const isStale =
-    send.kind === 'public_reply' &&
-    send.source !== 'approved' &&
-    now >= shift(send.createdAt, STALE_PUBLIC_REPLY_MS);
-  return isStale ? { action: 'skipped', reason: { code: 'stale' } } : null;
+export function checkExpiry(facts: Timed & { now: Date }): Verdict | null {
+  const expiry = expiryOf(facts);
+  if (!expiry || facts.now < expiry) return null;
+  return facts.send.kind === 'public_reply'
+    ? { action: 'skipped', reason: { code: 'stale' } }
+    : { action: 'failed', reason: { code: 'window_closed' } };
 }
 
 const switchedOn: Check = ({ account, send }, sender) => {

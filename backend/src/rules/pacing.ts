@@ -16,11 +16,15 @@ export function backoffMs(attempts: number): number {
 
 type Labelled = Pick<ItemRow, 'isQuestion' | 'purchaseIntent' | 'isComplaint' | 'flagged'>;
 
+/** The priority of what cannot wait: the owner's own words, and a DM that must go while on air. */
+export const AT_ONCE = 0;
+
 /** Who gets the hourly budget first; lower is sooner. DMs have no budget and keep their order. */
 export function sendPriority(kind: SendKind, source: SendSource, item: Labelled | null): number {
-  if (source === 'broadcast') return 3;
-  if (kind === 'dm' || source === 'approved') return 0;
-  return item?.isQuestion || item?.purchaseIntent ? 1 : 2;
+  if (source === 'owner' || source === 'live') return AT_ONCE;
+  if (source === 'broadcast') return 4;
+  if (kind === 'dm' || source === 'approved') return 1;
+  return item?.isQuestion || item?.purchaseIntent ? 2 : 3;
 }
 
 /** A draft's place in the approval queue; lower is sooner. */

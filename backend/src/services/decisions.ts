@@ -8,7 +8,7 @@ import { Refusal } from '../refusal.ts';
 import type { DraftRecord } from '../repositories/drafts.repository.ts';
 import { dmMeter } from '../rules/dm-limit.ts';
 import { checkPerson } from '../rules/gate.ts';
-import { isWindowOpen } from '../rules/windows.ts';
+import { isDmWindowOpen } from '../rules/windows.ts';
 import { requireTypable } from './inbox.service.ts';
 import { canRetry } from './queue.service.ts';
 
@@ -20,6 +20,8 @@ export interface Request {
   /** The version that the owner was looking at. */
   version?: number | undefined;
   text?: string | undefined;
+  /** Whether an edited text is to be kept as an answer. */
+  remember?: boolean | undefined;
 }
 
 /** A compare-and-set. Repeating a decision changes nothing, and a conflicting one throws. */
@@ -68,6 +70,7 @@ function accept(request: Request, source: 'approved' | 'owner', dueAt: Date): vo
     state: request.text === undefined ? 'approved' : 'edited',
     decision,
     decidedAt: ledger.now,
+    isRemembered: request.remember === true && decision === 'edited',
     sendId: send.id,
   });
   ledger.event('changed', 'draft', draft, { code: `draft_${decision}` }, device);
@@ -80,7 +83,7 @@ export const approve: Decision = (request) => {
   const { ledger, record } = request;
   const { draft, person, item } = record;
   if (draft.sourceType === 'dm') {
-    if (!isWindowOpen('dm', person, item, ledger.now)) refuse({ code: 'window_closed' });
+    if (!isDmWindowOpen(person, ledger.now)) refuse({ code: 'window_closed' });
     const refusal = checkPerson(
       person,
       dmMeter(record.claims, ledger.account(draft.accountId).dmLimitPerPerson, ledger.now),

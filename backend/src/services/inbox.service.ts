@@ -30,7 +30,7 @@ import { found, ownedRow } from '../repositories/rows.ts';
 import { findOutgoing } from '../repositories/sends.repository.ts';
 import { dmMeter } from '../rules/dm-limit.ts';
 import { isAiPaused, sendingPause } from '../rules/pause.ts';
-import { dmWindowEnd, isWindowOpen } from '../rules/windows.ts';
+import { dmWindowEnd, isDmWindowOpen } from '../rules/windows.ts';
 import { isoOrNull, nameOf } from './views.ts';
 
 /** A common word fills a page from this many conversations; a rare one is quicker through the index. */
@@ -153,7 +153,7 @@ export async function updateConversation(
   return getConversation(ctx, account, id);
 }
 
-function senderOf(source: MessageRow['source']): Message['sender'] {
+function authorOf(source: MessageRow['source']): Message['sender'] {
   if (source === null) return 'person';
   if (source === 'agent' || source === 'approved') return 'agent';
   return source === 'owner' || source === 'instagram' ? 'owner' : 'automation';
@@ -164,7 +164,7 @@ function toMessage({ at, ...row }: MessageRow, conversationId: string): Message 
     ...row,
     conversationId,
     direction: row.source ? 'out' : 'in',
-    sender: senderOf(row.source),
+    sender: authorOf(row.source),
     sentAt: new Date(at).toISOString(),
   };
 }
@@ -190,8 +190,7 @@ export async function listMessages(
 
 /** Refuses the owner's own DM when Instagram would. */
 export function requireTypable(ledger: Ledger, person: SubscriberRow): void {
-  if (!isWindowOpen('dm', person, null, ledger.now))
-    throw new Refusal(409, { code: 'window_closed' });
+  if (!isDmWindowOpen(person, ledger.now)) throw new Refusal(409, { code: 'window_closed' });
   const pause = sendingPause(ledger.account(person.accountId), ledger.now);
   if (pause) throw new Refusal(409, pause.reason);
 }

@@ -3,9 +3,7 @@ import type { Reason } from '@reply-agent/contract';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { SECOND } from '../clock.ts';
 import type { Context } from '../context.ts';
-import { newId } from '../db/schema/columns.ts';
-import { drafts, entries, knowledgeFiles, phrasings } from '../db/schema/index.ts';
-import { findDraftRecords } from '../repositories/drafts.repository.ts';
+import { knowledgeFiles } from '../db/schema/index.ts';
 import {
   addEntries,
   countEntries,
@@ -13,7 +11,6 @@ import {
   removeEntries,
   saveVectors,
   unembedded,
-  vectorRoom,
 } from '../repositories/knowledge.repository.ts';
 import { changeKnowledge } from './knowledge.service.ts';
 
@@ -93,44 +90,5 @@ export async function embedKnowledge(ctx: Context, accountId: string): Promise<v
     // Only once a file is finished, because each new version rebuilds the account's index.
     if (todo[0]?.originId !== firstOrigin) await raiseKnowledgeVersion(tx, accountId);
     if (todo.length > 0) await tx.enqueue('embed-knowledge', { accountId });
-  });
-}
-
-/** A question whose answer the owner approved unchanged becomes one more phrasing of that answer. */
-export async function learnPhrasing(ctx: Context, draftId: string): Promise<void> {
-  const [record] = await findDraftRecords(ctx.db.orm, ctx.clock.now(), [eq(drafts.id, draftId)]);
-  const entryId = record?.draft.entryId;
-  if (
-    !record ||
-    !entryId ||
-    record.draft.kind !== 'answer' ||
-    record.item.text.length > AGENT_LIMITS.phrasingChars
-  )
-    return;
-  const { accountId, text, id: learnedFrom } = record.item;
-  // Embedded first: an entry with a phrasing that lacks its vector would be held meanwhile.
-  const [vector] = await ctx.agent.engine.embed([text]);
-  await changeKnowledge(ctx, accountId, async (tx) => {
-    // Only FAQ entries: "how much is this?" belongs to no one product.
-    const [entry] = await tx
-      .select()
-      .from(entries)
-      .where(and(eq(entries.id, entryId), eq(entries.kind, 'faq')));
-    const isKnown =
-      (await tx.$count(phrasings, and(eq(phrasings.entryId, entryId), eq(phrasings.text, text)))) >
-      0;
-    const isUnsent = (await tx.$count(drafts, eq(drafts.id, draftId))) === 0;
-    if (!entry || !vector || isKnown || isUnsent || (await vectorRoom(tx, accountId)) <= 0) return;
-    const id = newId();
-    await tx.insert(phrasings).values({
-      id,
-      accountId,
-      originId: entry.originId,
-      entryId,
-      text,
-      wantsVector: true,
-      learnedFrom,
-    });
-    await saveVectors(tx, [id], [vector]);
   });
 }

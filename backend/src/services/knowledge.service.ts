@@ -1,4 +1,4 @@
-import { entryFromAnswer } from '@reply-agent/agent';
+import { entryFromAnswer, type Entry } from '@reply-agent/agent';
 import {
   checkUpload,
   describeReason,
@@ -7,7 +7,6 @@ import {
   type Page,
   type PageQuery,
 } from '@reply-agent/contract';
-import { eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Tx } from '../db/database.ts';
 import { newId } from '../db/schema/columns.ts';
@@ -18,7 +17,7 @@ import {
   addEntries,
   findFiles,
   raiseKnowledgeVersion,
-  removeEntries,
+  removeOrigins,
   type FileSummary,
 } from '../repositories/knowledge.repository.ts';
 import { toPage } from '../repositories/paging.ts';
@@ -89,31 +88,37 @@ export async function uploadFile(
   return getFile(ctx, accountId, id);
 }
 
+/** Stores one answer, which is then listed like a file. */
+export async function storeAnswer(
+  tx: Tx,
+  origin: { id: string; accountId: string },
+  entry: Entry,
+  now: Date,
+): Promise<void> {
+  await tx.insert(knowledgeFiles).values({
+    ...origin,
+    name: entry.title,
+    type: 'answer',
+    sizeBytes: Buffer.byteLength(entry.answer),
+    status: 'ready',
+    chunkCount: 1,
+    createdAt: now,
+  });
+  await addEntries(tx, { ...origin, name: 'Your answers' }, [entry]);
+}
+
 export async function addAnswer(
   ctx: Context,
   accountId: string,
   input: AnswerInput,
 ): Promise<KnowledgeFile> {
   const id = newId();
-  await changeKnowledge(ctx, accountId, async (tx) => {
-    await tx.insert(knowledgeFiles).values({
-      id,
-      accountId,
-      name: input.question,
-      type: 'answer',
-      sizeBytes: Buffer.byteLength(input.answer),
-      status: 'ready',
-      chunkCount: 1,
-      createdAt: ctx.clock.now(),
-    });
-    await addEntries(tx, { id, accountId, name: 'Your answers' }, [entryFromAnswer(input)]);
-  });
+  await changeKnowledge(ctx, accountId, (tx) =>
+    storeAnswer(tx, { id, accountId }, entryFromAnswer(input), ctx.clock.now()),
+  );
   return getFile(ctx, accountId, id);
 }
 
-export function deleteFile(ctx: Context, accountId: string, id: string): Promise<void> {
-  return changeKnowledge(ctx, accountId, async (tx) => {
-    await tx.delete(knowledgeFiles).where(eq(knowledgeFiles.id, id));
-    await removeEntries(tx, id);
-  });
+export async function deleteFile(ctx: Context, accountId: string, id: string): Promise<void> {
+  await changeKnowledge(ctx, accountId, (tx) => removeOrigins(tx, [id]));
 }

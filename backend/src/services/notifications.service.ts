@@ -1,4 +1,4 @@
-import { describeReason } from '@reply-agent/contract';
+import { describeReason, LIMITS } from '@reply-agent/contract';
 import { eq, not, sql } from 'drizzle-orm';
 import { shift } from '../clock.ts';
 import type { Context } from '../context.ts';
@@ -13,7 +13,6 @@ import {
 import { closesBy, findDrafts } from '../repositories/drafts.repository.ts';
 import { findEvents } from '../repositories/events.repository.ts';
 import { advancePushState, followAccounts, mayBeTold } from '../repositories/push.repository.ts';
-import { EXPIRING_SOON_MS } from '../rules/windows.ts';
 import { countDrafts } from './queue.service.ts';
 import { sendPush, type Push } from './push.service.ts';
 
@@ -60,7 +59,7 @@ async function tell(
   now: Date,
 ): Promise<void> {
   const { orm } = ctx.db;
-  const warnedUntil = shift(now, EXPIRING_SOON_MS);
+  const warnedUntil = shift(now, LIMITS.expiringSoonMs);
   const expiring = await findDrafts(
     orm,
     eq(drafts.accountId, account.id),

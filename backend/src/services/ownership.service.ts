@@ -13,6 +13,7 @@ const TABLES: Record<string, string> = {
   drafts: 'drafts',
   flows: 'flows',
   knowledge: 'knowledge_files',
+  phrasings: 'phrasings',
   posts: 'posts',
   products: 'products',
   sends: 'sends',

@@ -23,7 +23,7 @@ import { IdCursor, readCursor, toPage } from '../repositories/paging.ts';
 import { found } from '../repositories/rows.ts';
 import { anyOf } from '../repositories/sql.ts';
 import { dmMeter } from '../rules/dm-limit.ts';
-import { dmWindowEnd, isWindowOpen } from '../rules/windows.ts';
+import { dmWindowEnd, isDmWindowOpen } from '../rules/windows.ts';
 import { isoOrNull, nameOf, sumOf } from './views.ts';
 
 const QueueCursor = z.tuple([z.int().min(0).max(9), z.uuid(), z.uuid()]);
@@ -43,7 +43,7 @@ export function canRetry({ draft, item, person }: DraftRecord, now: Date): boole
     (draft.reason && FINAL_FAILURES.includes(draft.reason.code))
   )
     return false;
-  return draft.sourceType === 'comment' || isWindowOpen('dm', person, item, now);
+  return draft.sourceType === 'comment' || isDmWindowOpen(person, now);
 }
 
 export function toDraft(record: DraftRecord, account: AccountRow, now: Date): Draft {

@@ -29,7 +29,7 @@ export interface Reviewer {
   account: AccountRow;
 }
 
-type Choice = Pick<Request, 'version' | 'text'> & { id: string };
+type Choice = Pick<Request, 'version' | 'text' | 'remember'> & { id: string };
 
 interface Outcome {
   id: string;

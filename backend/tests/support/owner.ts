@@ -39,7 +39,7 @@ export async function newShop(instagram, user, settings, username) {
   const api = (name, input = {}, target = id) =>
     user.call(name, {
       params: { id: target },
-      [/^(list|get|count)/.test(name) ? 'query' : 'body']: /^delete|^disconnect$/.test(name)
+      [/^(list|get|count)/.test(name) ? 'query' : 'body']: /^(delete|forget|disconnect)/.test(name)
         ? undefined
         : input,
     });

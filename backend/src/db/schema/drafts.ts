@@ -31,6 +31,8 @@ export const drafts = pgTable(
     /** The owner's decision in force. */
     decision: text().$type<'approved' | 'edited' | 'rejected'>(),
     decidedAt: instant(),
+    /** The owner asked that their edit be kept as an answer. */
+    isRemembered: boolean().notNull().default(false),
     /** Shared by the drafts of one "Reject all matching". */
     batchId: uuid(),
     sendId: uuid(),

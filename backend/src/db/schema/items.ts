@@ -83,7 +83,7 @@ export const items = pgTable(
       .on(t.threadId)
       .where(sql`${t.threadId} <> ${t.platformId}`),
     index('items_search')
-      .using('gin', t.searchText.op('gin_trgm_ops'))
+      .using('gin', sql`letter_pairs(${t.searchText})`)
       .where(isNotNull(t.searchText)),
     index('items_flagged')
       .on(t.accountId, t.id)

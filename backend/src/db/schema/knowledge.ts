@@ -15,7 +15,7 @@ export const voices = pgTable('voices', {
   voice: jsonb().$type<BrandVoiceFields>().notNull(),
 });
 
-/** An upload, or one typed answer. */
+/** An upload, or one typed or remembered answer. */
 export const knowledgeFiles = pgTable('knowledge_files', {
   id: uuid().primaryKey().$defaultFn(newId),
   accountId: accountRef(),
@@ -50,6 +50,8 @@ export const entries = pgTable(
     title: text().notNull(),
     answer: text().notNull(),
     source: text().notNull(),
+    /** The caption of the one post that a remembered answer is about. */
+    onlyUnder: text(),
   },
   (t) => [
     index('entries_of_account').on(t.accountId, t.id),
@@ -79,6 +81,6 @@ export const phrasings = pgTable(
     index('phrasings_to_embed')
       .on(t.accountId, t.model)
       .where(sql`${t.wantsVector}`),
-    index('phrasings_learned').on(t.learnedFrom).where(isNotNull(t.learnedFrom)),
+    index('phrasings_learned').on(t.accountId, t.learnedFrom).where(isNotNull(t.learnedFrom)),
   ],
 );

@@ -53,6 +53,8 @@ export const sends = pgTable(
     platformId: text(),
     createdAt: instant().notNull(),
     dueAt: instant().notNull(),
+    /** When to check whether its time has run out. */
+    expiresAt: instant(),
     /** When it was claimed, unless Instagram then refused it. The DM limit and budgets count this. */
     claimedAt: instant(),
   },
@@ -63,6 +65,9 @@ export const sends = pgTable(
     index('sends_unsettled')
       .on(t.accountId, t.state)
       .where(sql`${t.state} in ('sending', 'unconfirmed', 'stopped')`),
+    index('sends_expiring')
+      .on(t.expiresAt)
+      .where(sql`${t.state} in ('waiting', 'stopped')`),
     index('sends_of_person').on(t.subscriberId, t.createdAt),
     index('sends_claimed_of_person').on(t.subscriberId, t.claimedAt).where(isNotNull(t.claimedAt)),
     index('sends_claimed').on(t.accountId, t.kind, t.claimedAt).where(isNotNull(t.claimedAt)),
@@ -74,7 +79,7 @@ export const sends = pgTable(
       .on(t.automationId)
       .where(sql`${t.source} = 'broadcast'`),
     index('sends_search')
-      .using('gin', t.searchText.op('gin_trgm_ops'))
+      .using('gin', sql`letter_pairs(${t.searchText})`)
       .where(isNotNull(t.searchText)),
     uniqueIndex('sends_once').on(t.accountId, t.dedupeKey).where(isNotNull(t.dedupeKey)),
   ],
