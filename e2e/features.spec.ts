@@ -1,4 +1,4 @@
-import { button, drag, expect, field, shown, tab, test, texts } from './support.ts';
+import { press, button, drag, expect, field, shown, tab, test, texts } from './support.ts';
 
 const MINUTE = 60_000;
 
@@ -67,8 +67,10 @@ test('a subscriber is tagged, and a broadcast to that tag shows its reach and it
   await page.getByRole('checkbox', { name: '#vip' }).click();
   await expect(shown(page, '1 match, and 1 can be reached now')).toBeVisible();
   await field(page, 'Message').fill('Kiln opening at noon');
-  await button(page, 'Now').click();
-  await button(page, 'Schedule').click();
+  await button(page, 'Tomorrow at 9').click();
+  await expect(button(page, 'Schedule')).toBeVisible();
+  await page.getByLabel('Send time').fill('2020-01-01T09:00');
+  await button(page, 'Send now').click();
   await expect(shown(page, /Sent .* 1 sent, 0 skipped/)).toBeVisible();
   await world.settle();
   expect(owner.delivered()).toMatchObject([
@@ -121,4 +123,33 @@ test('a product and a typed answer become answers, and leaving a form asks first
   expect((await owner.api('runSandbox', { text: 'Do you take commissions?' })).text).toContain(
     'each spring',
   );
+});
+
+test('a remembered edit and a learned question are listed, and can be deleted', async ({
+  page,
+  world,
+  open,
+}) => {
+  const [parking, mugs] = ['Is there parking nearby?', 'can the mugs go in the dishwasher'];
+  const owner = await open('/review', { hasFaq: true }, (shop) =>
+    [parking, mugs].map((text) => shop.comment(text)),
+  );
+  await press(page, mugs, 'Approve');
+  await press(page, parking, 'Edit');
+  await field(page, 'Your reply').fill('There are six spaces behind the shop.');
+  await page.getByRole('checkbox', { name: 'Remember this answer' }).click();
+  await button(page, 'Approve').click();
+  await expect(shown(page, 'Nothing to review')).toBeVisible();
+  await expect.poll(() => owner.drafts('edited')).toHaveLength(1);
+  await world.advance(MINUTE);
+  expect((await owner.api('runSandbox', { text: parking })).text).toContain('six spaces');
+
+  await page.goto(`${world.url}/train?tab=knowledge`);
+  await expect(shown(page, 'There are six spaces behind the shop.')).toBeVisible();
+  await button(page, `Delete ${parking}`).click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('six spaces')).toHaveCount(0);
+  await button(page, 'Learned questions').click();
+  await button(page, `Forget ${mugs}`).click();
+  await expect(shown(page, 'Nothing learned yet')).toBeVisible();
 });

@@ -62,6 +62,7 @@ async function furnish(world, owner) {
     'broadcasts',
     'broadcasts/new',
     'answer',
+    'learned',
     'password',
     'plan',
     'connect',

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Providers } from '@/components/shell/Providers';
@@ -8,6 +8,8 @@ import { Loaded } from '@/components/ui/Loaded';
 import '@/global.css';
 import { useApi } from '@/hooks/useApi';
 import { forgetSession } from '@/lib/api';
+import { endAbandonedSessions } from '@/services/session.service';
+import { useNetwork } from '@/store/network.store';
 import { useSession } from '@/store/session.store';
 
 /** Signed out, only Sign in can be reached; with no account, only Connect Account. */
@@ -16,6 +18,8 @@ function GuardedStack(): ReactElement {
   const hasToken = useSession((session) => session.token !== null);
   const accounts = useApi('listAccounts', {}, { enabled: hasToken });
   const isSignedIn = hasToken && accounts.data !== undefined;
+  const isOnline = useNetwork((network) => network.isOnline);
+  useEffect(() => void (isOnline && endAbandonedSessions()), [isOnline]);
   // A link that starts the app must not be judged before it is known what the owner may open.
   const [isStarting, setStarting] = useState(hasToken);
   if (isStarting && (isSignedIn || !hasToken)) setStarting(false);

@@ -52,11 +52,13 @@ function offerOwnMessage(reason: Reason): Promise<boolean> {
 
 export const reviewService = {
   /** Approves, with new text if given. Resolves to false if the owner backs out at the DM limit. */
-  async approve(draft: Draft, text = draft.text): Promise<boolean> {
-    const withText = { ...on(draft), body: { version: draft.version, text } };
+  async approve(draft: Draft, text = draft.text, remember = false): Promise<boolean> {
+    const withText = { ...on(draft), body: { version: draft.version, text, remember } };
     try {
       await decide(draft, () =>
-        text === draft.text ? call('approveDraft', on(draft)) : call('editDraft', withText),
+        text === draft.text && !remember
+          ? call('approveDraft', on(draft))
+          : call('editDraft', withText),
       );
     } catch (error: unknown) {
       const reason = reasonOf(error);

@@ -1,13 +1,31 @@
 import type { Session } from '@reply-agent/contract';
 import { apiQuery } from '@/hooks/useApi';
 import { call, forgetSession } from '@/lib/api';
+import { reasonOf } from '@/lib/api-error';
+import { request } from '@/lib/http';
 import { answerChallenge } from '@/lib/passkeys';
 import { queryClient } from '@/lib/query-client';
-import { useSession } from '@/store/session.store';
+import { serverOrigin, useSession } from '@/store/session.store';
 
 async function begin({ token }: Session): Promise<void> {
   useSession.setState({ token });
   await queryClient.prefetchQuery(apiQuery('listAccounts', {}));
+}
+
+/** Ends at the server the sessions that this device has left, which also stops their pushes. */
+export async function endAbandonedSessions(): Promise<void> {
+  for (const session of useSession.getState().abandoned) {
+    // A token goes only to the server that issued it.
+    if (session.origin !== serverOrigin()) continue;
+    const isEnded = await request('logout', {}, session.token).then(
+      () => true,
+      (error: unknown) => reasonOf(error)?.code === 'unauthorized',
+    );
+    if (isEnded)
+      useSession.setState(({ abandoned }) => ({
+        abandoned: abandoned.filter(({ token }) => token !== session.token),
+      }));
+  }
 }
 
 export const sessionService = {
@@ -35,9 +53,12 @@ export const sessionService = {
     if (response) await call('addPasskey', { body: { challengeId, response } });
   },
 
-  /** Leaves this device even when the server cannot be told. */
+  /** Leaves this device at once, and tells the server as soon as it can be reached. */
   async signOut(): Promise<void> {
-    await call('logout', {}).catch(() => undefined);
+    const { token, abandoned } = useSession.getState();
+    if (token)
+      useSession.setState({ abandoned: [...abandoned, { origin: serverOrigin(), token }] });
     forgetSession();
+    await endAbandonedSessions();
   },
 };

@@ -12,6 +12,8 @@ interface SessionState {
   /** A secret by which the server knows this device at sign-in. */
   deviceId: string;
   accountId: string | null;
+  /** Sessions that were signed out of here, and whose server has not been told yet. */
+  abandoned: { origin: string; token: string }[];
 }
 
 export const useSession = create<SessionState>()(
@@ -19,6 +21,7 @@ export const useSession = create<SessionState>()(
     (): SessionState => ({
       token: null,
       accountId: null,
+      abandoned: [],
       deviceId: newKey(),
       serverUrl: String(Constants.expoConfig?.extra?.apiUrl ?? ''),
     }),

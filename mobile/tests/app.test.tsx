@@ -1,11 +1,14 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as Notifications from 'expo-notifications';
 import { act, screen } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { ApiError } from '@/lib/api-error';
 import { useNetwork } from '@/store/network.store';
+import { useSession } from '@/store/session.store';
 import { live } from './support/fake-socket';
 import { account, conversation, draft, event, id, message, page } from './support/fixtures';
 import { open, pass, press, see, type } from './support/open';
@@ -42,6 +45,7 @@ describe('every screen shows its data', () => {
     ['/train?tab=knowledge', 'This PDF is a scan'],
     ['/train?tab=sandbox', 'Preview reply'],
     ['/answer', 'As a customer would ask it.'],
+    ['/learned', 'ship to canada?'],
     ['/more', 'Scheduled Posts'],
     ['/flows', '2 steps · 2 in it now'],
     ['/sequences', 'New sequence'],
@@ -102,6 +106,19 @@ describe('getting in', () => {
     expect(callsTo('register')).toMatchObject([{ body: { inviteToken: 'the-token' } }]);
   });
 
+  test('signing out offline leaves at once, and ends the session once the network is back', async () => {
+    await open('/settings', { logout: fail });
+    await see('Sign out');
+    act(() => useNetwork.setState({ isOnline: false }));
+    await press('Sign out');
+    await see('Server address');
+    Object.assign(server, { answers: {}, calls: [] });
+    act(() => useNetwork.setState({ isOnline: true }));
+    await pass(500);
+    expect(server.calls).toContainEqual(['logout', {}, 'session-token']);
+    expect(useSession.getState()).toMatchObject({ token: null, abandoned: [] });
+  });
+
   test('a 401 returns to Sign in', async () => {
     await open('/', { getDashboard: refuse(401, { code: 'unauthorized' }) });
     await see('Server address');
@@ -144,6 +161,16 @@ describe('supervision', () => {
     await press('Approve');
     await press('Send as my own message');
     expect(callsTo('sendDraftAsOwner')).toMatchObject([decision]);
+  });
+
+  test.each([true, false])('an edit is remembered only if that is ticked: %s', async (remember) => {
+    await open(`/draft/${ID}`);
+    await see('Edit reply');
+    expect(screen.queryByText('Remember this answer')).toBeNull();
+    await type('Your reply', 'In a week.');
+    if (remember) await press('Remember this answer', 'checkbox');
+    await press('Approve');
+    expect(callsTo('editDraft')).toMatchObject([{ body: { text: 'In a week.', remember } }]);
   });
 
   test('a new draft waits behind the pill', async () => {
@@ -245,6 +272,18 @@ describe('the other screens', () => {
     await drag('drag-1', { translationY: 200 });
     await press('Save');
     expect(callsTo('updateFlow')[0].body.steps.map((step) => step.id)).toEqual(['b', 'a']);
+  });
+
+  test('a planned post takes its time from the system’s picker', async () => {
+    const at = new Date('2099-05-06T07:08:00Z');
+    const dialog = jest.spyOn(DateTimePickerAndroid, 'open');
+    dialog.mockImplementation(({ onValueChange }) => onValueChange(null, at));
+    await open(`/scheduled-posts/${ID}`);
+    await see('Planned for');
+    if (Platform.OS === 'android') await press(/^\d\d:\d\d$/);
+    else act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange(null, at));
+    await press('Save');
+    expect(callsTo('updatePlannedPost')[0].body.scheduledFor).toBe(at.toISOString());
   });
 
   test('a list has error, empty and upgrade states', async () => {

@@ -9,24 +9,21 @@ import { Field, Labelled } from '@/components/ui/Field';
 import { Loaded } from '@/components/ui/Loaded';
 import { ToggleRow } from '@/components/ui/Toggle';
 import { Hint, Txt } from '@/components/ui/Txt';
-import { fromWhenText, toWhenText, WhenField } from '@/components/ui/WhenField';
+import { WhenField } from '@/components/ui/WhenField';
 import { useAccountInput } from '@/hooks/useAccount';
 import { useApi } from '@/hooks/useApi';
 import { useForm } from '@/hooks/useForm';
+import { useNow } from '@/hooks/useNow';
 import { call } from '@/lib/api';
 
 export function BroadcastEditor({ broadcast }: { broadcast: Broadcast | null }): ReactElement {
   const { t } = useTranslation();
   const account = useAccountInput();
-  const form = useForm(
-    BroadcastInput,
-    {
-      filter: broadcast?.filter ?? { tags: [] },
-      text: broadcast?.text ?? '',
-      sendAt: toWhenText(broadcast?.sendAt ?? null),
-    },
-    (values) => ({ ...values, sendAt: values.sendAt.trim() ? fromWhenText(values.sendAt) : null }),
-  );
+  const form = useForm(BroadcastInput, {
+    filter: broadcast?.filter ?? { tags: [] },
+    text: broadcast?.text ?? '',
+    sendAt: broadcast?.sendAt ?? null,
+  });
   const { filter, sendAt } = form.values;
   const tags = [...new Set([...(useApi('listTags', account).data?.items ?? []), ...filter.tags])];
   const audience = useApi('previewAudience', { ...account, body: filter });
@@ -39,11 +36,14 @@ export function BroadcastEditor({ broadcast }: { broadcast: Broadcast | null }):
           : [...filter.tags, tag],
       },
     });
+  const inAMinute = useNow() + 60_000;
+  const isDue = sendAt !== null && Date.parse(sendAt) < inAMinute;
+  const whenTimed = isDue ? t('review.sendNow') : t('automations.schedule');
   return (
     <EditorScreen
       title={t('common.broadcast')}
       form={form}
-      saveLabel={sendAt.trim() ? t('automations.schedule') : t('automations.saveAsDraft')}
+      saveLabel={sendAt ? whenTimed : t('automations.saveAsDraft')}
       onSave={(body) =>
         broadcast
           ? call('updateBroadcast', { params: { id: broadcast.id }, body })
@@ -79,7 +79,12 @@ export function BroadcastEditor({ broadcast }: { broadcast: Broadcast | null }):
       </Card>
       <Card>
         <Field label={t('common.message')} multiline {...form.field('text')} />
-        <WhenField label={t('automations.sendTime')} {...form.field('sendAt')} />
+        <WhenField
+          label={t('automations.sendTime')}
+          value={sendAt}
+          onChange={(at) => form.set({ sendAt: at })}
+          onClear={() => form.set({ sendAt: null })}
+        />
       </Card>
       {broadcast && <CancelBroadcast id={broadcast.id} />}
     </EditorScreen>

@@ -1,10 +1,10 @@
 import { PlannedPostInput, type Post } from '@reply-agent/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '@/components/shell/EditorScreen';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
-import { fromWhenText, toWhenText, WhenField } from '@/components/ui/WhenField';
+import { tomorrowMorning, WhenField } from '@/components/ui/WhenField';
 import { useAccountInput } from '@/hooks/useAccount';
 import { useForm } from '@/hooks/useForm';
 import { call } from '@/lib/api';
@@ -12,11 +12,11 @@ import { call } from '@/lib/api';
 export function PlannedPostEditor({ post }: { post: Post | null }): ReactElement {
   const { t } = useTranslation();
   const account = useAccountInput();
-  const form = useForm(
-    PlannedPostInput,
-    { caption: post?.caption ?? '', scheduledFor: toWhenText(post?.scheduledFor ?? null) },
-    (values) => ({ ...values, scheduledFor: fromWhenText(values.scheduledFor) }),
-  );
+  const [suggested] = useState(tomorrowMorning);
+  const form = useForm(PlannedPostInput, {
+    caption: post?.caption ?? '',
+    scheduledFor: post?.scheduledFor ?? suggested,
+  });
   const saved = post && { params: { id: post.id } };
   return (
     <EditorScreen
@@ -36,7 +36,11 @@ export function PlannedPostEditor({ post }: { post: Post | null }): ReactElement
           hint={t('content.planOnlyYouPublish')}
           {...form.field('caption')}
         />
-        <WhenField label={t('content.plannedFor')} {...form.field('scheduledFor')} />
+        <WhenField
+          label={t('content.plannedFor')}
+          value={form.values.scheduledFor}
+          onChange={(scheduledFor) => form.set({ scheduledFor })}
+        />
       </Card>
     </EditorScreen>
   );

@@ -1,13 +1,13 @@
 import { byteLength, DmText, LIMITS, ReplyText, type Draft } from '@reply-agent/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Confidence, DraftAuthor, DraftContext } from '@/components/review/DraftParts';
+import { Confidence, DraftContext, DraftOriginal } from '@/components/review/DraftParts';
 import { Body, DetailScreen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CheckRow } from '@/components/ui/CheckRow';
 import { Field } from '@/components/ui/Field';
-import { Txt } from '@/components/ui/Txt';
 import { useAction } from '@/hooks/useAction';
 import { reviewService } from '@/services/review.service';
 import { keepUnsent, useUnsent } from '@/store/unsent.store';
@@ -19,8 +19,9 @@ export function DraftEditor({ draft }: { draft: Draft }): ReactElement {
   const text = useUnsent((unsent) => unsent[draft.id]) ?? draft.text;
   const isDm = draft.sourceType === 'dm';
   const checked = (isDm ? DmText : ReplyText).safeParse(text);
+  const [remember, setRemember] = useState(false);
   const approve = useAction(
-    async () => (await reviewService.approve(draft, checked.data)) && goBack(),
+    async () => (await reviewService.approve(draft, checked.data, remember)) && goBack(),
   );
   const reject = useAction(() => reviewService.reject(draft).then(goBack));
   const length = isDm ? byteLength(text) : text.length;
@@ -48,10 +49,7 @@ export function DraftEditor({ draft }: { draft: Draft }): ReactElement {
     <DetailScreen title={t('review.editReply')} footer={footer}>
       <Body>
         <Card>
-          <View className="flex-row">
-            <DraftAuthor draft={draft} />
-          </View>
-          <Txt selectable>{draft.original.text}</Txt>
+          <DraftOriginal draft={draft} />
           <Field
             label={t('review.yourReply')}
             multiline
@@ -61,6 +59,14 @@ export function DraftEditor({ draft }: { draft: Draft }): ReactElement {
             error={checked.error?.issues[0]?.message}
             hint={[`${length} / ${LIMITS.replyChars}`, draft.source].filter(Boolean).join(' · ')}
           />
+          {text.trim() !== draft.agentText && (
+            <CheckRow
+              label={t('review.rememberThisAnswer')}
+              hint={t('review.agentWillGiveOthers')}
+              isOn={remember}
+              onChange={setRemember}
+            />
+          )}
           <Confidence confidence={draft.confidence} reason={draft.reason} />
         </Card>
         <Card>

@@ -1,4 +1,4 @@
-import { describeReason, type Draft, type Reason } from '@reply-agent/contract';
+import { describeReason, LIMITS, type Draft, type Reason } from '@reply-agent/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
@@ -14,7 +14,6 @@ import { useNow } from '@/hooks/useNow';
 import { reviewService } from '@/services/review.service';
 import { clockTime, shortSpan, timeAgo } from '@/utils/time';
 
-const URGENT_MS = 2 * 60 * 60 * 1000;
 const SURE_FROM = 80;
 
 interface DraftProps {
@@ -42,12 +41,26 @@ export function DraftAuthor({
         <Txt size="strong" numberOfLines={1}>
           {original.username}
         </Txt>
-        <Hint tone={left < URGENT_MS || dmMeter?.nextSlotAt ? 'caution-ink' : 'ink-soft'}>
+        <Hint
+          tone={left < LIMITS.expiringSoonMs || dmMeter?.nextSlotAt ? 'caution-ink' : 'ink-soft'}
+        >
           {facts.filter(Boolean).join(' · ')}
         </Hint>
       </View>
       {post && <Thumbnail url={post.thumbUrl} size={44} />}
     </View>
+  );
+}
+
+/** The follower's message in full, under its author. */
+export function DraftOriginal({ draft }: DraftProps): ReactElement {
+  return (
+    <>
+      <View className="flex-row">
+        <DraftAuthor draft={draft} />
+      </View>
+      <Txt selectable>{draft.original.text}</Txt>
+    </>
   );
 }
 

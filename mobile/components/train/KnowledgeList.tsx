@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/Button';
+import { LinkRow, RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
@@ -42,6 +43,8 @@ function FileRow({ file }: { file: KnowledgeFile }): ReactElement {
   return (
     <ListRow
       title={name}
+      titleLines={2}
+      detail={file.answer}
       leading={<Icon name={file.type === 'answer' ? 'chatbox-outline' : 'document-text-outline'} />}
       trailing={
         <IconButton
@@ -92,6 +95,13 @@ export function KnowledgeList(): ReactElement {
         />
       </View>
       <Hint>{t('train.pdfDocxTxtOr')}</Hint>
+      <RowGroup>
+        <LinkRow
+          icon="school-outline"
+          label={t('common.learnedQuestions')}
+          onPress={() => router.push('/learned')}
+        />
+      </RowGroup>
     </>
   );
   return (

@@ -4,6 +4,7 @@ import { Hint, Txt } from '@/components/ui/Txt';
 
 interface ListRowProps extends PropsWithChildren {
   title: string;
+  titleLines?: number;
   detail?: string | null;
   /** Small text at the end of the title's line. */
   aside?: string;
@@ -15,6 +16,7 @@ interface ListRowProps extends PropsWithChildren {
 
 export function ListRow({
   title,
+  titleLines = 1,
   detail,
   aside,
   leading,
@@ -33,7 +35,7 @@ export function ListRow({
         {leading}
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
-            <Txt size="strong" numberOfLines={1} className="flex-1">
+            <Txt size="strong" numberOfLines={titleLines} className="flex-1">
               {title}
             </Txt>
             {!!aside && <Hint>{aside}</Hint>}

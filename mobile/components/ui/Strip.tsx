@@ -6,7 +6,6 @@ import { Txt } from '@/components/ui/Txt';
 const STRIPS = {
   caution: ['bg-caution-tint', 'caution-ink'],
   danger: ['bg-danger-tint', 'danger-ink'],
-  info: ['bg-action-tint', 'action-ink'],
 } as const;
 
 interface StripProps extends PropsWithChildren {

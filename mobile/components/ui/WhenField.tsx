@@ -1,49 +1,40 @@
-import { addDays, addHours, format, isValid, parse, set } from 'date-fns';
+import { addDays, addHours, set } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/Chips';
-import { Field } from '@/components/ui/Field';
+import { Labelled } from '@/components/ui/Field';
+import { TimePicker } from '@/components/ui/TimePicker';
 
-const PATTERN = 'yyyy-MM-dd HH:mm';
-
-export function toWhenText(at: string | Date | null): string {
-  return at ? format(at, PATTERN) : '';
-}
-
-/** The typed time as ISO text, or as it was typed if it is not a time, which the schema then refuses. */
-export function fromWhenText(text: string): string {
-  const at = parse(text.trim(), PATTERN, new Date());
-  return isValid(at) ? at.toISOString() : text;
+export function tomorrowMorning(): string {
+  return set(addDays(new Date(), 1), {
+    hours: 9,
+    minutes: 0,
+    seconds: 0,
+    milliseconds: 0,
+  }).toISOString();
 }
 
 interface WhenFieldProps {
   label: string;
-  value: string;
-  error: string | undefined;
-  onChangeText: (text: string) => void;
+  value: string | null;
+  onChange: (at: string) => void;
+  /** Offered where there need be no time. */
+  onClear?: () => void;
 }
 
-/** A date and time on this device's clock. */
-export function WhenField({ error, ...props }: WhenFieldProps): ReactElement {
+/** A date and time on this device's clock: a shortcut sets one, and the picker changes it. */
+export function WhenField({ label, value, onChange, onClear }: WhenFieldProps): ReactElement {
   const { t } = useTranslation();
-  const choose = (at: Date): void => props.onChangeText(toWhenText(at));
+  const choose = (at: Date): void => onChange(at.toISOString());
   return (
-    <View>
-      <Field
-        {...props}
-        keyboardType="numbers-and-punctuation"
-        placeholder={t('common.yyyyMmDdHh')}
-        error={error && t('common.writeTimeSuchAs', { example: toWhenText(new Date()) })}
-      />
+    <Labelled label={label}>
+      {value !== null && <TimePicker label={label} value={new Date(value)} onChange={choose} />}
       <ChipRow>
+        {onClear && <Chip label={t('common.notYet')} isOn={value === null} onPress={onClear} />}
         <Chip label={t('common.now')} onPress={() => choose(new Date())} />
         <Chip label={t('common.inAnHour')} onPress={() => choose(addHours(new Date(), 1))} />
-        <Chip
-          label={t('common.tomorrowAt9')}
-          onPress={() => choose(set(addDays(new Date(), 1), { hours: 9, minutes: 0 }))}
-        />
+        <Chip label={t('common.tomorrowAt9')} onPress={() => onChange(tomorrowMorning())} />
       </ChipRow>
-    </View>
+    </Labelled>
   );
 }

@@ -242,10 +242,12 @@ export const FIXTURES: Answers = {
     sizeBytes: 9,
     status: 'failed',
     chunkCount: 0,
+    answer: null,
     error: 'This PDF is a scan',
     indexedPercent: 0,
     createdAt: at,
   }),
+  listLearned: page({ id: id(2), question: 'ship to canada?', answer: 'We do.' }),
   listPosts: page({
     ...owned,
     platformPostId: '1',

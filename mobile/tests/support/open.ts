@@ -19,7 +19,7 @@ export async function open(initialUrl: string, answers: Answers = {}, token = 's
   for (const store of [useNetwork, useOverlay, useReview, useUnsent])
     store.setState(store.getInitialState(), true);
   await useSession.persist.rehydrate();
-  useSession.setState({ token, accountId: null });
+  useSession.setState({ token, accountId: null, abandoned: [] });
   renderRouter('./app', { initialUrl });
   await pass(0);
 }

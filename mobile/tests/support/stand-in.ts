@@ -13,7 +13,7 @@ export type Answers = {
 };
 
 /** The stand-in server: fixed answers, which a test can replace, and a record of what was asked. */
-export const server: { answers: Answers; calls: [RouteName, unknown][] } = {
+export const server: { answers: Answers; calls: [RouteName, unknown, string][] } = {
   answers: {},
   calls: [],
 };
@@ -24,8 +24,8 @@ export const callsTo = (name: RouteName) =>
   server.calls.filter(([called]) => called === name).map(([, input]) => input);
 
 /** Both directions are checked by the contract's schemas, so a fixture cannot drift from the real server. */
-export async function request(name, input) {
-  server.calls.push([name, input]);
+export async function request(name, input, token) {
+  server.calls.push([name, input, token]);
   routes[name].body?.parse(input.body);
   const answer = server.answers[name] ?? FIXTURES[name] ?? { ok: true };
   return routes[name].response.parse(typeof answer === 'function' ? await answer(input) : answer);

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DraftEditor } from '@/components/review/DraftEditor';
 import {
-  DraftAuthor,
   DraftContext,
+  DraftOriginal,
   FailureActions,
   ReplyBox,
 } from '@/components/review/DraftParts';
@@ -12,7 +11,6 @@ import { DraftProgress } from '@/components/review/DraftProgress';
 import { Body, DetailScreen } from '@/components/shell/Screen';
 import { Card } from '@/components/ui/Card';
 import { Loaded } from '@/components/ui/Loaded';
-import { Txt } from '@/components/ui/Txt';
 import { useRouteInput } from '@/hooks/useAccount';
 import { useApi } from '@/hooks/useApi';
 import { reasonOf } from '@/lib/api-error';
@@ -28,10 +26,7 @@ export default function DraftScreen(): ReactElement {
         {(draft) => (
           <Body>
             <Card>
-              <View className="flex-row">
-                <DraftAuthor draft={draft} />
-              </View>
-              <Txt selectable>{draft.original.text}</Txt>
+              <DraftOriginal draft={draft} />
               <ReplyBox text={draft.text} source={draft.source} />
               {draft.state === 'failed' ? (
                 <FailureActions draft={draft} />
