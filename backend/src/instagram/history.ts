@@ -1,13 +1,12 @@
 import { setTimeout } from 'node:timers/promises';
 import { z } from 'zod';
+import { SECOND } from '../clock.ts';
 import type { Graph } from './graph.ts';
 import { Author, commentKey, GraphTime, messageKey, PlatformId, Text } from './shapes.ts';
 import type { AccountAccess, CommentEvent, MessageEvent } from './types.ts';
 
 const MAX_PAGES = 4;
 const MAX_CONVERSATIONS = 20;
-/** Instagram allows two Conversations calls a second. */
-const CONVERSATION_GAP_MS = 500;
 
 export const Reply = z.object({
   id: PlatformId,
@@ -104,7 +103,8 @@ export async function messagesSince(
     .filter((each) => each.updated_time >= since.getTime())
     .slice(0, MAX_CONVERSATIONS)
     .entries()) {
-    if (index > 0) await setTimeout(CONVERSATION_GAP_MS);
+    // Instagram allows two Conversations calls a second, and the list was the first.
+    if (index % 2 === 1) await setTimeout(SECOND);
     const { messages } = await graph.call(Messages, {
       path: id,
       token,
