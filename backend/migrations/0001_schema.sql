@@ -23,6 +23,8 @@ CREATE TABLE "accounts" (
 	"time_zone" text DEFAULT 'UTC' NOT NULL,
 	"block_reason" jsonb,
 	"blocked_until" timestamp (3) with time zone,
+	"private_budget_used" integer DEFAULT 0 NOT NULL,
+	"public_budget_used" integer DEFAULT 0 NOT NULL,
 	"private_budget_at" timestamp (3) with time zone,
 	"public_budget_at" timestamp (3) with time zone,
 	"last_webhook_at" timestamp (3) with time zone,
@@ -412,7 +414,7 @@ CREATE INDEX "items_drafting" ON "items" USING btree ("account_id","at") WHERE "
 CREATE INDEX "items_missed" ON "items" USING btree ("account_id","at") WHERE "items"."reason" ->> 'code' = 'switched_off';--> statement-breakpoint
 CREATE INDEX "sends_waiting" ON "sends" USING btree ("account_id","kind","priority","due_at","id") WHERE "sends"."state" = 'waiting';--> statement-breakpoint
 CREATE INDEX "sends_unsettled" ON "sends" USING btree ("account_id","state") WHERE "sends"."state" in ('sending', 'unconfirmed', 'stopped');--> statement-breakpoint
-CREATE INDEX "sends_expiring" ON "sends" USING btree ("expires_at") WHERE "sends"."state" in ('waiting', 'stopped');--> statement-breakpoint
+CREATE INDEX "sends_expiring" ON "sends" USING btree ("expires_at") WHERE "sends"."state" in ('waiting', 'stopped') and "sends"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "sends_of_person" ON "sends" USING btree ("subscriber_id","created_at");--> statement-breakpoint
 CREATE INDEX "sends_claimed_of_person" ON "sends" USING btree ("subscriber_id","claimed_at") WHERE "sends"."claimed_at" is not null;--> statement-breakpoint
 CREATE INDEX "sends_claimed" ON "sends" USING btree ("account_id","kind","claimed_at") WHERE "sends"."claimed_at" is not null;--> statement-breakpoint

@@ -11,7 +11,7 @@ import { openEmbedded, type Embedded } from './embedded.ts';
 import { createBoss, type JobName, type JobPayloads } from './jobs.ts';
 import { BEGIN_BY_KEY, preparing } from './prepared.ts';
 import { Turns } from './turns.ts';
-import { runUpkeep } from './upkeep.ts';
+import { refreshPlans, runUpkeep } from './upkeep.ts';
 
 export type Queryable = Omit<NodePgDatabase, 'transaction'>;
 
@@ -30,14 +30,19 @@ export interface Database {
   embedded: Embedded | null;
   /** This process's pg-boss workers, which are woken when their job commits. */
   workers: Map<JobName, string>;
-  /** Background transactions take turns, so a request waits for one at most. */
-  transaction<T>(work: (tx: Tx) => Promise<T>, options?: { isBackground?: boolean }): Promise<T>;
-  /** Runs intake's one statement for a group of webhooks. Background work gives way to a flood. */
-  intake<T>(webhooks: number, write: (db: Queryable) => Promise<T>): Promise<T>;
+  turns: Turns;
+  /** With `inTurnOf` it is background work, which waits for its turn in that account's shard. */
+  transaction<T>(
+    work: (tx: Tx) => Promise<T>,
+    options?: { inTurnOf?: string | undefined },
+  ): Promise<T>;
+  /** Runs intake's one statement with a plan that is made once. */
+  intake<T>(write: (db: Queryable) => Promise<T>): Promise<T>;
   close(): Promise<void>;
 }
 
 const MIGRATION_LOCK = 7_416_001;
+const POSTGRES_SHARDS = 4;
 const UPKEEP_MS = 2 * SECOND;
 const ORM_OPTIONS = { casing: 'snake_case' } as const;
 
@@ -88,8 +93,11 @@ export async function openDatabase(
     ? null
     : await openEmbedded(config.dataDir, options.canBeGuest ?? false);
   const pool = createPool(config, embedded, log);
-  if (embedded?.isHost !== false) await migrateUnderLock(pool);
-  const upkeep = embedded?.isHost ? repeat(log, UPKEEP_MS, () => runUpkeep(pool)) : null;
+  const isGuest = embedded?.isHost === false;
+  if (!isGuest) await migrateUnderLock(pool);
+  const upkeep = isGuest
+    ? null
+    : repeat(log, UPKEEP_MS, () => (embedded ? runUpkeep : refreshPlans)(pool));
   const boss = createBoss(pool, embedded !== null, log);
   const workers = new Map<JobName, string>();
   // Drizzle works out column names once per instance, so each connection keeps its own.
@@ -135,18 +143,18 @@ export async function openDatabase(
     return result;
   }
 
-  const turns = new Turns();
+  const turns = new Turns(embedded ? 1 : POSTGRES_SHARDS);
   return {
     orm: drizzle(pool, ORM_OPTIONS),
     pool,
     boss,
     embedded,
     workers,
-    transaction: (work, { isBackground } = {}) =>
-      isBackground ? turns.take(() => transact(work, true)) : transact(work),
-    async intake(webhooks, write) {
+    turns,
+    transaction: (work, { inTurnOf } = {}) =>
+      inTurnOf ? turns.take(inTurnOf, () => transact(work, true)) : transact(work),
+    async intake(write) {
       const client = await pool.connect();
-      turns.noteIntake(webhooks);
       return write(ormsOf(client).prepared).finally(() => client.release());
     },
     async close() {

@@ -16,8 +16,8 @@ import { loadPeople, recordItem, type Written } from './record.ts';
 import { routeItems, skipItem } from './route-item.ts';
 import { loadTriggers, type TriggerSet } from './trigger-match.ts';
 
-/** Small enough that the kill switch never waits long for the lock. */
-const BATCH_ARRIVALS = 256;
+/** Small enough that neither the kill switch nor intake waits long. Embedded, each commit costs more. */
+const BATCH_ARRIVALS = { postgres: 128, embedded: 256 };
 const MAX_PER_ACCOUNT = 128;
 export const MAX_DECIDE_ATTEMPTS = 3;
 
@@ -102,7 +102,8 @@ export async function decideArrivals(
   watch: NewPostWatch,
   accountIds: string[],
 ): Promise<string[]> {
-  const perAccount = Math.min(MAX_PER_ACCOUNT, Math.ceil(BATCH_ARRIVALS / accountIds.length));
+  const size = BATCH_ARRIVALS[ctx.db.embedded ? 'embedded' : 'postgres'];
+  const perAccount = Math.min(MAX_PER_ACCOUNT, Math.ceil(size / accountIds.length));
   try {
     return await withLedger(
       ctx,
@@ -111,7 +112,7 @@ export async function decideArrivals(
         const waiting = await waitingArrivals(ledger.tx, accountIds, perAccount);
         if (waiting.length === 0) return [];
         const triggers = await loadTriggers(ledger.tx, accountIds);
-        const arrivals = watch.sift(ledger, waiting, triggers);
+        const arrivals = await watch.sift(ledger, waiting, triggers);
         await decideAll(ledger, arrivals, triggers);
         return accountIds.filter(
           (id) => arrivals.filter((arrival) => arrival.accountId === id).length === perAccount,

@@ -10,10 +10,9 @@ import { groupCommit } from './group-commit.ts';
 import { withLedger, type Ledger } from './ledger.ts';
 import { settleSends, type Attempt } from './settle.ts';
 
-const MAX_IN_FLIGHT = 256;
 const MAX_PER_ACCOUNT = 16;
 
-/** Claims sends and makes their calls: the only caller of Instagram's send APIs. */
+/** Claims one shard's sends and makes their calls: the only caller of Instagram's send APIs. */
 export class Courier {
   /** Calls that have not been settled yet. */
   readonly deliveries = new Set<Promise<void>>();
@@ -25,7 +24,10 @@ export class Courier {
   private tokens = new LRUCache<string, string>({ max: 10_000 });
   private settle: (attempt: Attempt) => Promise<void>;
 
-  constructor(private ctx: Context) {
+  constructor(
+    private ctx: Context,
+    private slots: number,
+  ) {
     this.settle = groupCommit((attempts: Attempt[]) => settleSends(ctx, attempts));
   }
 
@@ -33,10 +35,7 @@ export class Courier {
   async dispatch(accountIds: string[]): Promise<Iterable<string>> {
     const ready = accountIds.filter((id) => this.hasSlot(id));
     if (ready.length === 0) return [];
-    const perLane = Math.min(
-      MAX_PER_ACCOUNT,
-      Math.ceil((MAX_IN_FLIGHT - this.total) / ready.length),
-    );
+    const perLane = Math.min(MAX_PER_ACCOUNT, Math.ceil((this.slots - this.total) / ready.length));
     const taken: string[] = [];
     try {
       const { calls, unfinished } = await withLedger(
@@ -69,8 +68,8 @@ export class Courier {
   }
 
   private hasSlot(accountId: string): boolean {
-    if (this.total >= MAX_IN_FLIGHT) this.starved.add(accountId);
-    return this.total < MAX_IN_FLIGHT && (this.inFlight.get(accountId) ?? 0) < MAX_PER_ACCOUNT;
+    if (this.total >= this.slots) this.starved.add(accountId);
+    return this.total < this.slots && (this.inFlight.get(accountId) ?? 0) < MAX_PER_ACCOUNT;
   }
 
   private count(accountId: string, change: number): string {

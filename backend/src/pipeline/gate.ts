@@ -1,25 +1,13 @@
 import type { SendKind } from '@reply-agent/contract';
-import { HOUR } from '../clock.ts';
-import { accounts, sends, type AccountRow } from '../db/schema/index.ts';
-import {
-  budgetUse,
-  dueCandidates,
-  type BudgetUse,
-  type Candidate,
-  type Lane,
-} from '../repositories/sends.repository.ts';
+import { sends, type AccountRow } from '../db/schema/index.ts';
+import { dueCandidates, type Candidate, type Lane } from '../repositories/sends.repository.ts';
 import { dmMeter } from '../rules/dm-limit.ts';
 import { checkGate, senderOf } from '../rules/gate.ts';
 import { AT_ONCE } from '../rules/pacing.ts';
 import { sendingPause } from '../rules/pause.ts';
+import { Budgets } from './budgets.ts';
 import type { Ledger } from './ledger.ts';
 import { applyVerdict } from './outbox.ts';
-
-/** The kinds of send that have an hourly budget: its setting, and the column that says when it has room again. */
-export const BUDGETS = {
-  private_reply: { perHour: 'privateRepliesPerHour', roomAt: 'privateBudgetAt' },
-  public_reply: { perHour: 'publicRepliesPerHour', roomAt: 'publicBudgetAt' },
-} as const;
 
 const ANY_PRIORITY = 9;
 
@@ -37,51 +25,6 @@ function lanesOf(account: AccountRow, now: Date): Lane[] {
     lane('private_reply', hasRoom(account.privateBudgetAt)),
     ...(hasRoom(account.publicBudgetAt) ? [lane('public_reply', true)] : []),
   ];
-}
-
-/** The hourly budgets during one batch, which must count its own claims. */
-class Budgets {
-  constructor(
-    private ledger: Ledger,
-    private uses: BudgetUse[],
-  ) {}
-
-  private useOf({ send }: Candidate): BudgetUse | null {
-    if (send.kind === 'dm' || send.source === 'live') return null;
-    let use = this.uses.find(
-      (each) => each.accountId === send.accountId && each.kind === send.kind,
-    );
-    if (!use)
-      this.uses.push(
-        (use = {
-          accountId: send.accountId,
-          kind: send.kind,
-          used: 0,
-          oldestMs: this.ledger.now.getTime(),
-        }),
-      );
-    return use;
-  }
-
-  hasRoom(candidate: Candidate): boolean {
-    const use = this.useOf(candidate);
-    return !use || use.used < this.ledger.ctx.config[BUDGETS[use.kind].perHour];
-  }
-
-  spend(candidate: Candidate): void {
-    const use = this.useOf(candidate);
-    if (use) use.used += 1;
-  }
-
-  /** Closes the lane until the oldest claim is an hour old. */
-  close(candidate: Candidate): void {
-    const use = this.useOf(candidate);
-    if (!use) return;
-    this.ledger.update(accounts, this.ledger.account(use.accountId), {
-      [BUDGETS[use.kind].roomAt]: new Date(use.oldestMs + HOUR),
-    });
-    this.ledger.touch(use.accountId);
-  }
 }
 
 function textOf({ send, draft, automationText }: Candidate): string | null {
@@ -124,13 +67,8 @@ export async function claimDueSends(
     perLane,
     now,
   );
-  const budgeted = candidates
-    .filter(({ send }) => send.kind !== 'dm')
-    .map(({ send }) => send.accountId);
-  const budgets = new Budgets(
-    ledger,
-    budgeted.length > 0 ? await budgetUse(tx, [...new Set(budgeted)], now) : [],
-  );
+  const budgets = new Budgets(ledger);
+  await budgets.prepare(candidates.map(({ send }) => send));
   const result: Claims = { claimed: [], unfinished: new Set() };
   const servedPeople = new Set<string>();
   const dealtWith = new Map<string, number>();
@@ -152,16 +90,16 @@ export async function claimDueSends(
       text,
       confidence: candidate.draft?.confidence ?? 0,
       meter: dmMeter(candidate.claims, account.dmLimitPerPerson, now),
-      hasBudget: budgets.hasRoom(candidate),
+      hasBudget: budgets.hasRoom(send),
     });
     if (verdict.action === 'wait') {
-      budgets.close(candidate);
+      budgets.close(send);
       continue;
     }
     if (verdict.action === 'send' && text !== null) {
       servedPeople.add(turn);
       if (!takeSlot(account.id)) continue;
-      budgets.spend(candidate);
+      budgets.spend(send);
       claim(ledger, candidate, text);
       result.claimed.push(candidate);
     } else applyVerdict(ledger, candidate, verdict);

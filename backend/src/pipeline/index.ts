@@ -1,7 +1,7 @@
 import { SECOND } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { repeat } from '../repeat.ts';
-import { accountsWithWork } from '../repositories/arrivals.repository.ts';
+import { accountsWithWork, type WaitingWork } from '../repositories/arrivals.repository.ts';
 import { advanceBroadcasts } from './broadcasts.ts';
 import { decideArrivals } from './decide.ts';
 import { Courier } from './deliver.ts';
@@ -15,6 +15,9 @@ import { runTimers } from './timers.ts';
 
 const POLL_MS = 500;
 const TIMERS_MS = 10 * SECOND;
+const MAX_IN_FLIGHT = 512;
+
+type Stage = Exclude<keyof WaitingWork, 'id'>;
 
 export interface Pipeline {
   /** Runs the timers, then every stage until none has work that is due. */
@@ -36,29 +39,46 @@ async function advanceAutomations(ctx: Context, accountIds: string[]): Promise<s
 /** Starts the stages. Each takes its work from the database; signals only save it waiting for the poll. */
 export function startPipeline(ctx: Context): Pipeline {
   const watch = new NewPostWatch();
-  const courier = new Courier(ctx);
-  const pumps = {
-    hasArrivals: new Pump(ctx.log, 128, (ids) => decideArrivals(ctx, watch, ids)),
-    hasDrafting: new Pump(ctx.log, 8, (ids) => draftItems(ctx, ids)),
-    hasAutomations: new Pump(ctx.log, 8, (ids) => advanceAutomations(ctx, ids)),
-    hasSends: new Pump(ctx.log, 128, (ids) => courier.dispatch(ids)),
+  const { turns } = ctx.db;
+  const shards = Array.from({ length: turns.shardCount }, () => {
+    const courier = new Courier(ctx, MAX_IN_FLIGHT / turns.shardCount);
+    return {
+      courier,
+      deciding: new Pump(ctx.log, 128, (ids) => decideArrivals(ctx, watch, ids)),
+      sending: new Pump(ctx.log, 128, (ids) => courier.dispatch(ids)),
+    };
+  });
+  const drafting = new Pump(ctx.log, 8, (ids) => draftItems(ctx, ids));
+  const automating = new Pump(ctx.log, 8, (ids) => advanceAutomations(ctx, ids));
+  const pumps = [
+    drafting,
+    automating,
+    ...shards.flatMap((shard) => [shard.deciding, shard.sending]),
+  ];
+  const wakeShards = (stage: 'deciding' | 'sending', ids: string[]): void =>
+    ids.forEach((id) => shards[turns.shardOf(id)]?.[stage].wake([id]));
+  const wake: Record<Stage, (ids: string[]) => void> = {
+    hasArrivals: (ids) => wakeShards('deciding', ids),
+    hasDrafting: (ids) => drafting.wake(ids),
+    hasAutomations: (ids) => automating.wake(ids),
+    hasSends: (ids) => wakeShards('sending', ids),
   };
-  ctx.bus.on('arrivalsStored', (ids) => pumps.hasArrivals.wake(ids));
-  ctx.bus.on('draftsWanted', (ids) => pumps.hasDrafting.wake(ids));
-  ctx.bus.on('sendsDue', (ids) => pumps.hasSends.wake(ids));
+  ctx.bus.on('arrivalsStored', wake.hasArrivals);
+  ctx.bus.on('draftsWanted', wake.hasDrafting);
+  ctx.bus.on('sendsDue', wake.hasSends);
 
   async function poll(): Promise<void> {
     const waiting = await accountsWithWork(ctx.db.orm, ctx.clock.now());
-    for (const stage of Object.keys(pumps) as (keyof typeof pumps)[]) {
-      pumps[stage].wake(waiting.filter((work) => work[stage]).map((work) => work.id));
+    for (const stage of Object.keys(wake) as Stage[]) {
+      wake[stage](waiting.filter((work) => work[stage]).map((work) => work.id));
     }
   }
 
   async function untilIdle(): Promise<void> {
     for (;;) {
       const busy = [
-        ...Object.values(pumps).flatMap((pump) => pump.busy ?? []),
-        ...courier.deliveries,
+        ...pumps.flatMap((pump) => pump.busy ?? []),
+        ...shards.flatMap(({ courier }) => [...courier.deliveries]),
         ...watch.syncing.values(),
       ];
       if (busy.length === 0) return;
@@ -85,7 +105,7 @@ export function startPipeline(ctx: Context): Pipeline {
       ctx.bus.off('events', noteChange);
     },
     async stop() {
-      await Promise.all([...loops, ...Object.values(pumps)].map((part) => part.stop()));
+      await Promise.all([...loops, ...pumps].map((part) => part.stop()));
       await untilIdle();
     },
   };

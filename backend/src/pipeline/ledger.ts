@@ -116,19 +116,22 @@ export function withLedger<T>(
   ctx: Context,
   accountIds: string[],
   work: (ledger: Ledger) => Promise<T> | T,
-  options: { isBackground?: boolean } = {},
+  { isBackground = false }: { isBackground?: boolean } = {},
 ): Promise<T> {
-  return ctx.db.transaction(async (tx) => {
-    const locked = await lockAccounts(tx, accountIds);
-    const ledger = new Ledger(
-      ctx,
-      tx,
-      ctx.clock.now(),
-      new Map(locked.map((row) => [row.id, row])),
-    );
-    const result = await work(ledger);
-    await ledger.flush();
-    tx.afterCommit(() => ledger.announce());
-    return result;
-  }, options);
+  return ctx.db.transaction(
+    async (tx) => {
+      const locked = await lockAccounts(tx, accountIds);
+      const ledger = new Ledger(
+        ctx,
+        tx,
+        ctx.clock.now(),
+        new Map(locked.map((row) => [row.id, row])),
+      );
+      const result = await work(ledger);
+      await ledger.flush();
+      tx.afterCommit(() => ledger.announce());
+      return result;
+    },
+    { inTurnOf: isBackground ? accountIds[0] : undefined },
+  );
 }

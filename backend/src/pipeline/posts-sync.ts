@@ -1,9 +1,10 @@
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
 import type { AccountRow } from '../db/schema/index.ts';
+import type { CommentEvent } from '../instagram/types.ts';
 import { bindNextPostTriggers } from '../repositories/automations.repository.ts';
 import type { Arrival } from '../repositories/arrivals.repository.ts';
-import { savePosts } from '../repositories/content.repository.ts';
+import { savePosts, storedMediaIds } from '../repositories/content.repository.ts';
 import { accessFor } from './access.ts';
 import { withLedger, type Ledger } from './ledger.ts';
 import type { TriggerSet } from './trigger-match.ts';
@@ -18,24 +19,37 @@ export async function syncPosts(ctx: Context, account: AccountRow): Promise<void
   });
 }
 
-/** Instagram announces no new post, so a comment on one that this process has not seen prompts a sync. */
+function mediaOf(comment: CommentEvent): string {
+  return comment.adMediaId ?? comment.mediaId;
+}
+
+/** Instagram announces no new post, so a comment on one that is not stored prompts a sync. */
 export class NewPostWatch {
   private seen = new LRUCache<string, true>({ max: 20_000 });
   /** Accounts whose arrivals wait for a sync, because a "next post" trigger may be about to bind. */
   readonly syncing = new Map<string, Promise<void>>();
 
   /** Returns the arrivals that can be decided now. */
-  sift(ledger: Ledger, arrivals: Arrival[], triggers: TriggerSet): Arrival[] {
+  async sift(ledger: Ledger, arrivals: Arrival[], triggers: TriggerSet): Promise<Arrival[]> {
     const deferred = new Set(this.syncing.keys());
-    for (const { accountId, event } of arrivals) {
-      if (
-        event.type !== 'comment' ||
-        event.isLive ||
-        deferred.has(accountId) ||
-        this.seen.has(event.adMediaId ?? event.mediaId)
-      )
-        continue;
-      this.seen.set(event.adMediaId ?? event.mediaId, true);
+    const unseen = arrivals.flatMap(({ accountId, event }) =>
+      event.type === 'comment' && !event.isLive && !this.seen.has(mediaOf(event))
+        ? { accountId, event }
+        : [],
+    );
+    const stored =
+      unseen.length === 0
+        ? []
+        : await storedMediaIds(
+            ledger.tx,
+            unseen.map(({ accountId }) => accountId),
+            unseen.map(({ event }) => event.mediaId),
+          );
+    for (const id of stored) this.seen.set(id, true);
+
+    for (const { accountId, event } of unseen) {
+      if (deferred.has(accountId) || this.seen.has(mediaOf(event))) continue;
+      this.seen.set(mediaOf(event), true);
       if (triggers.awaitsPost(accountId)) {
         deferred.add(accountId);
         ledger.tx.afterCommit(() => this.syncNow(ledger.ctx, ledger.account(accountId)));

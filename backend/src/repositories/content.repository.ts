@@ -4,6 +4,7 @@ import type { Queryable } from '../db/database.ts';
 import { posts, type PostRow } from '../db/schema/index.ts';
 import type { Media } from '../instagram/client.ts';
 import { readCursor, TimeCursor } from './paging.ts';
+import { anyOf } from './sql.ts';
 
 /** Adds posts, and refreshes known ones, whose picture addresses expire. */
 export async function savePosts(db: Queryable, accountId: string, media: Media[]): Promise<void> {
@@ -22,6 +23,19 @@ export async function savePosts(db: Queryable, accountId: string, media: Media[]
         permalink: sql`excluded.permalink`,
       },
     });
+}
+
+/** Instagram's ids of those of these posts that are stored, and of their known boosted copies. */
+export async function storedMediaIds(
+  db: Queryable,
+  accountIds: string[],
+  mediaIds: string[],
+): Promise<string[]> {
+  const rows = await db
+    .select({ id: posts.platformPostId, ads: posts.adMediaIds })
+    .from(posts)
+    .where(and(anyOf(posts.accountId, accountIds), anyOf(posts.platformPostId, mediaIds)));
+  return rows.flatMap(({ id, ads }) => (id ? [id, ...ads] : ads));
 }
 
 export async function findPost(

@@ -2,6 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { shift } from '../clock.ts';
 import type { Queryable } from '../db/database.ts';
 import { DM_SLOT_MS } from '../rules/dm-limit.ts';
+import { unindexed } from './sql.ts';
 
 /** Which sends (aliased `c`) are DMs that the limit binds: all that the owner did not type. */
 const IS_LIMITED = sql.raw(`c.kind <> 'public_reply' and c.source not in ('owner', 'instagram')`);
@@ -21,8 +22,8 @@ export function dmClaims(now: Date, also: SQL = sql`true`): SQL<number[]> {
 
 /** That person's waiting DMs and pending DM drafts. */
 export const promisedDms = sql<number>`(
-  (select count(*) from sends c where c.subscriber_id = subscribers.id and c.state = 'waiting' and ${IS_LIMITED}) +
-  (select count(*) from drafts d where d.subscriber_id = subscribers.id and d.state = 'pending' and d.source_type = 'dm'))::int`;
+  (select count(*) from sends c where c.subscriber_id = subscribers.id and ${unindexed(sql`c.state = 'waiting'`)} and ${IS_LIMITED}) +
+  (select count(*) from drafts d where d.subscriber_id = subscribers.id and d.state = 'pending' and ${unindexed(sql`d.source_type = 'dm'`)}))::int`;
 
 /** A subquery of the ids of the people who are at the limit now. */
 export function peopleAtLimit(account: { id: string; dmLimitPerPerson: number }, now: Date): SQL {

@@ -15,7 +15,7 @@ import {
 import { automationText } from './automation-text.ts';
 import { dmClaims } from './dm-limit.repository.ts';
 import { packed } from './packed.ts';
-import { anyOf } from './sql.ts';
+import { anyOf, unindexed } from './sql.ts';
 
 /** A send with everything that its changes of state touch. */
 export interface Outgoing {
@@ -88,7 +88,7 @@ export function dueCandidates(
       where s.account_id = l."accountId" and s.kind = l.kind and s.state = 'waiting' and s.due_at <= ${now}
         and s.priority <= l."upToPriority"
         and (s.kind = 'public_reply' or not exists (select 1 from sends b
-          where b.subscriber_id = s.subscriber_id and b.claimed_at is not null and b.state = 'sending' and b.kind <> 'public_reply' offset 0))
+          where b.subscriber_id = s.subscriber_id and b.claimed_at is not null and ${unindexed(sql`b.state = 'sending'`)} and b.kind <> 'public_reply' offset 0))
       order by s.priority, s.due_at, s.id limit ${perLane}) w))`;
   return selectOutgoing<Omit<Candidate, keyof Outgoing>>(db, due, {
     automationText,
@@ -108,7 +108,7 @@ export interface BudgetUse {
   oldestMs: number;
 }
 
-/** Replies claimed in the last hour. Live DMs have a separate, far higher cap at Instagram. */
+/** Replies claimed in the last hour. */
 export async function budgetUse(
   db: Queryable,
   accountIds: string[],

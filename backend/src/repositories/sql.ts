@@ -14,3 +14,11 @@ export function countWhere(condition: SQL = sql`true`): SQL<number> {
 export function asDate(expression: SQL): SQL<Date | null> {
   return sql`${expression}`.mapWith((value: string): Date | null => new Date(value));
 }
+
+/**
+ * A condition that the planner cannot match to a partial index. One that was empty when the table
+ * was analysed looks free, and would be read whole for every row of a burst.
+ */
+export function unindexed(condition: SQL): SQL {
+  return sql`coalesce(${condition}, false)`;
+}

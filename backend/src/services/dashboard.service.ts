@@ -5,7 +5,7 @@ import { sql } from 'drizzle-orm';
 import { HOUR, shift } from '../clock.ts';
 import type { Context } from '../context.ts';
 import type { AccountRow } from '../db/schema/index.ts';
-import { BUDGETS } from '../pipeline/gate.ts';
+import { BUDGETS } from '../pipeline/budgets.ts';
 import {
   countOf,
   countsByDay,

@@ -40,7 +40,7 @@ async function storeEntries(
         if (stillThere.length > 0)
           await addEntries(tx, file, read.slice(start, start + STORE_CHUNK));
       },
-      { isBackground: true },
+      { inTurnOf: file.accountId },
     );
   }
 }

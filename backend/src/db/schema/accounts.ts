@@ -69,6 +69,9 @@ export const accounts = pgTable(
     /** Why Instagram refuses sends. It lasts until `blockedUntil`, or without one until a reconnect. */
     blockReason: jsonb().$type<Reason>(),
     blockedUntil: instant(),
+    /** At least as many replies as were claimed in the last hour. */
+    privateBudgetUsed: integer().notNull().default(0),
+    publicBudgetUsed: integer().notNull().default(0),
     /** When a spent hourly budget next has room. */
     privateBudgetAt: instant(),
     publicBudgetAt: instant(),

@@ -67,7 +67,7 @@ export const sends = pgTable(
       .where(sql`${t.state} in ('sending', 'unconfirmed', 'stopped')`),
     index('sends_expiring')
       .on(t.expiresAt)
-      .where(sql`${t.state} in ('waiting', 'stopped')`),
+      .where(sql`${t.state} in ('waiting', 'stopped') and ${t.expiresAt} is not null`),
     index('sends_of_person').on(t.subscriberId, t.createdAt),
     index('sends_claimed_of_person').on(t.subscriberId, t.claimedAt).where(isNotNull(t.claimedAt)),
     index('sends_claimed').on(t.accountId, t.kind, t.claimedAt).where(isNotNull(t.claimedAt)),
