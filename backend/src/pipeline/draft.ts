@@ -2,7 +2,7 @@ import type { AgentDraft } from '@reply-agent/agent';
 import { MINUTE, SECOND, shift } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { newId } from '../db/schema/columns.ts';
-import { accounts, drafts, items, type AccountRow, type DraftRow } from '../db/schema/index.ts';
+import { accounts, drafts, items, type DraftRow } from '../db/schema/index.ts';
 import { findAccounts } from '../repositories/accounts.repository.ts';
 import {
   draftingItems,
@@ -16,27 +16,27 @@ import { dmMeter } from '../rules/dm-limit.ts';
 import { draftUrgency } from '../rules/pacing.ts';
 import { isAiPaused } from '../rules/pause.ts';
 import { MAX_DECIDE_ATTEMPTS } from './decide.ts';
-import { writeDraft } from './drafter.ts';
+import type { DraftPace } from './draft-pace.ts';
+import { drafterFor, type Drafter } from './drafter.ts';
 import { withLedger, type Ledger } from './ledger.ts';
 import { addSend, changeDraft, holdDraft } from './outbox.ts';
 import { dueAtFor, refTypeOf, skipItem } from './route-item.ts';
 
-const PER_ACCOUNT = 6;
 const LEASE_MS = MINUTE;
 const RETRY_MS = 2 * SECOND;
 const THREAD_LINES = 8;
 
 async function write(
   ctx: Context,
-  account: AccountRow | undefined,
+  drafter: Drafter | undefined,
   { item, person, caption }: DraftingItem,
 ): Promise<AgentDraft | null> {
-  if (!account) return null;
+  if (!drafter) return null;
   try {
     // The built-in writer reads only a DM's thread, to greet once.
     const isThreadRead = ctx.config.llm !== null || item.kind === 'dm';
     const thread = isThreadRead ? await threadBefore(ctx.db.orm, item, THREAD_LINES) : [];
-    return await writeDraft(ctx, account, {
+    return await drafter({
       channel: refTypeOf(item),
       text: item.text,
       username: person.username,
@@ -138,31 +138,35 @@ function decide(ledger: Ledger, found: DraftingItem, written: AgentDraft, filed:
 }
 
 /** Drafts a few items of each account, outside any transaction, then decides them. Returns the accounts that had some. */
-export async function draftItems(ctx: Context, accountIds: string[]): Promise<string[]> {
+export async function draftItems(
+  ctx: Context,
+  pace: DraftPace,
+  accountIds: string[],
+): Promise<string[]> {
   const now = ctx.clock.now();
   const ids = await leaseForDrafting(
     ctx.db.orm,
     accountIds,
-    PER_ACCOUNT,
+    pace.perAccount(accountIds.length),
     now,
     shift(now, LEASE_MS),
   );
   if (ids.length === 0) return [];
   const leased = await draftingItems(ctx.db.orm, ids, now);
   const busyIds = [...new Set(leased.map(({ item }) => item.accountId))];
-  const owners = await findAccounts(ctx.db.orm, anyOf(accounts.id, busyIds));
+  const drafters = new Map<string, Drafter>();
+  for (const account of await findAccounts(ctx.db.orm, anyOf(accounts.id, busyIds)))
+    drafters.set(account.id, await drafterFor(ctx, account));
+  const startedAt = performance.now();
   const written = new Map(
     await Promise.all(
       leased.map(async (found) => {
-        const draft = await write(
-          ctx,
-          owners.find((account) => account.id === found.item.accountId),
-          found,
-        );
+        const draft = await write(ctx, drafters.get(found.item.accountId), found);
         return [found.item.id, { draft, text: found.item.text }] as const;
       }),
     ),
   );
+  pace.note(leased.length, performance.now() - startedAt);
 
   await withLedger(
     ctx,

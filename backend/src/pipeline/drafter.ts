@@ -3,17 +3,19 @@ import type { Context } from '../context.ts';
 import type { AccountRow } from '../db/schema/index.ts';
 import { voiceOf } from '../repositories/knowledge.repository.ts';
 
-/** Asks the agent for a reply in the account's voice, from its knowledge. Never call it inside a transaction. */
-export async function writeDraft(
-  ctx: Context,
-  account: AccountRow,
+/** Asks the agent for a reply. Never call it inside a transaction. */
+export type Drafter = (
   message: Omit<DraftInput, 'account' | 'voice' | 'seed'>,
-): Promise<AgentDraft> {
+) => Promise<AgentDraft>;
+
+/** A drafter in the account's present voice, from its knowledge. */
+export async function drafterFor(ctx: Context, account: AccountRow): Promise<Drafter> {
   const voice = await voiceOf(ctx.db.orm, account.id);
-  return ctx.agent.engine.draft({
-    ...message,
-    voice,
-    account: { key: account.id, version: account.knowledgeVersion },
-    seed: ctx.random(),
-  });
+  return (message) =>
+    ctx.agent.engine.draft({
+      ...message,
+      voice,
+      account: { key: account.id, version: account.knowledgeVersion },
+      seed: ctx.random(),
+    });
 }

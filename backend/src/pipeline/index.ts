@@ -5,6 +5,7 @@ import { accountsWithWork, type WaitingWork } from '../repositories/arrivals.rep
 import { advanceBroadcasts } from './broadcasts.ts';
 import { decideArrivals } from './decide.ts';
 import { Courier } from './deliver.ts';
+import { DraftPace } from './draft-pace.ts';
 import { draftItems } from './draft.ts';
 import { advanceFlows } from './flows.ts';
 import { withLedger } from './ledger.ts';
@@ -48,7 +49,9 @@ export function startPipeline(ctx: Context): Pipeline {
       sending: new Pump(ctx.log, 128, (ids) => courier.dispatch(ids)),
     };
   });
-  const drafting = new Pump(ctx.log, 8, (ids) => draftItems(ctx, ids));
+  // A model server is slow, and can write several drafts side by side.
+  const pace = new DraftPace(ctx.config.llm ? 6 : 2);
+  const drafting = new Pump(ctx.log, 8, (ids) => draftItems(ctx, pace, ids));
   const automating = new Pump(ctx.log, 8, (ids) => advanceAutomations(ctx, ids));
   const pumps = [
     drafting,

@@ -8,7 +8,7 @@ import type {
 } from '@reply-agent/contract';
 import type { Context } from '../context.ts';
 import { voices, type AccountRow } from '../db/schema/index.ts';
-import { writeDraft } from '../pipeline/drafter.ts';
+import { drafterFor } from '../pipeline/drafter.ts';
 import { withLedger } from '../pipeline/ledger.ts';
 import { loadTriggers } from '../pipeline/trigger-match.ts';
 import { voiceOf } from '../repositories/knowledge.repository.ts';
@@ -53,7 +53,8 @@ export async function runSandbox(
     isCatchUp: false,
   };
   const wasOff = !account.enabled;
-  const draft = await writeDraft(ctx, account, {
+  const drafter = await drafterFor(ctx, account);
+  const draft = await drafter({
     channel,
     text,
     username: null,
