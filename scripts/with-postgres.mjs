@@ -1,10 +1,9 @@
 // Runs a command with TEST_DATABASE_URL set, starting a throwaway PostgreSQL unless one is given.
 import { execFileSync, spawnSync } from 'node:child_process';
-import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { freePort } from '../backend/src/main/free-port.ts';
 
 const NOBODY = 65534;
 const DEBIAN = '/usr/lib/postgresql';
@@ -16,11 +15,7 @@ function run(env) {
 }
 
 async function runWithThrowaway() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-
+  const port = await freePort();
   const data = mkdtempSync(join(tmpdir(), 'reply-agent-pg-'));
   // PostgreSQL refuses to run as root, and Debian keeps its programs off the PATH.
   const user = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : {};

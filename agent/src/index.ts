@@ -1,7 +1,7 @@
 export { createEngine } from './engine/engine.ts';
 export { labelText } from './labels/label-text.ts';
 export * from './limits.ts';
-export { entryFromAnswer, entryFromProduct, type Product } from './reading/entries.ts';
+export { entryFromAnswer, entryFromProduct } from './reading/entries.ts';
 export { createReader, type ReaderOptions } from './reading/reader.ts';
 export type * from './types.ts';
 export { entryFromEdit } from './writing/remembered.ts';

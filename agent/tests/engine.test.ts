@@ -31,7 +31,7 @@ beforeAll(async () => {
   const shop = [
     ...(await entriesOf(sample('faq.csv'), 'csv')),
     ...(await entriesOf(sample('prices.csv'), 'csv')),
-    entryFromProduct({ name: 'Silver Earrings', price: '$40', url: 'https://shop.example/e' }),
+    entryFromProduct({ name: 'Silver Earrings', price: '$40' }),
   ];
   const tiny = [
     entryFromAnswer({ question: 'Do you ship to Canada?', answer: 'Yes, in about a week.' }),

@@ -54,3 +54,8 @@ test('an ordinary shop question is neither a complaint nor flagged', () => {
   );
   expect(marked).toEqual([]);
 });
+
+test('words that the model has never seen show no wish to buy', () => {
+  const texts = ['Какая красота', 'qué bonito está todo', '真好看', 'bruh'];
+  expect(texts.filter((text) => labelText(text).purchaseIntent)).toEqual([]);
+});

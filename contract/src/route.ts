@@ -8,8 +8,6 @@ export interface Route {
   summary: string;
   /** Public calls need no session. */
   isPublic?: true;
-  /** The body is a multipart form with one field, `file`. */
-  isUpload?: true;
   query?: z.ZodType;
   body?: z.ZodType;
   response: z.ZodType;

@@ -117,7 +117,6 @@ export const trainRoutes = defineRoutes({
     method: 'POST',
     path: '/accounts/:id/knowledge',
     summary: 'Upload a PDF, DOCX, TXT or CSV as the multipart field `file`',
-    isUpload: true,
     response: KnowledgeFile,
   },
   addAnswer: {

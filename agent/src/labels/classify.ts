@@ -49,8 +49,10 @@ export function classify(wording: Wording, weights: LabelWeights): Labels {
   const isComplaint = COMPLAINT.test(plain) || valence.emojiNegative >= HOSTILE_EMOJI;
   const spamAt = isQuestion ? SPAM_AT.question : SPAM_AT.other;
   const isSpam = SPAM.test(plain) || (hasWords && predict(weights.spam, features) >= spamAt);
+  // The model's prior alone passes the cut-off, so words that it has never seen must not.
+  const hasBuyingWord = wording.words.some((word) => (weights.purchase[word] ?? 0) > 0);
   const wantsToBuy =
-    PURCHASE.test(plain) || (hasWords && predict(weights.purchase, features) >= PURCHASE_AT);
+    PURCHASE.test(plain) || (hasBuyingWord && predict(weights.purchase, features) >= PURCHASE_AT);
   return {
     sentiment: isComplaint ? 'negative' : sentimentOf(wording, weights, isQuestion || wantsToBuy),
     purchaseIntent: wantsToBuy && !isSpam && !isComplaint,

@@ -43,21 +43,7 @@ export function entryFromAnswer(typed: { question: string; answer: string }): En
   return faqEntry([typed.question], typed.answer, null);
 }
 
-export interface Product {
-  name: string;
-  /** As it is shown, such as `$39`. */
-  price?: string | null | undefined;
-  description?: string | null | undefined;
-  url?: string | null | undefined;
-}
-
-/** The entry for a product, which answers like a row of a price list. */
-export function entryFromProduct(product: Product): Entry {
-  const cells: [string, string][] = [
-    ['Name', product.name],
-    ['Price', product.price ?? ''],
-    ['Description', product.description ?? ''],
-    ['Link', product.url ?? ''],
-  ];
-  return rowEntry(product.name, cells, null);
+/** The entry for a product, which answers like a row of a price list. `price` is as it is shown. */
+export function entryFromProduct({ name, price }: { name: string; price: string }): Entry {
+  return rowEntry(name, Object.entries({ Name: name, Price: price }), null);
 }

@@ -29,9 +29,9 @@ export function withName(text: string, username: string | null): string {
   return tidy(text.replace(/ ?\{name\}/gi, () => (username ? ` ${username}` : '')));
 }
 
-/** The owner's greeting or the tone's own, but none in a conversation that we have already joined. */
+/** The owner's greeting or the tone's own, but only for the first message of a conversation. */
 function greetingFor(input: DraftInput, own: string[]): string {
-  if (input.channel === 'dm' && input.thread.some(({ isOurs }) => isOurs)) return '';
+  if (input.channel === 'dm' && input.thread.length > 0) return '';
   const greeting = withName(input.voice.greeting, input.username);
   if (greeting === '') return pick(own, input.seed, 'greeting');
   return /[\p{L}\p{N}_]$/u.test(greeting) ? `${greeting}!` : greeting;

@@ -25,12 +25,7 @@ export function saveProduct(
     );
     await removeEntries(tx, product.id);
     await addEntries(tx, { ...product, name: 'Products' }, [
-      entryFromProduct({
-        name: product.name,
-        price: formatPrice(product),
-        description: null,
-        url: null,
-      }),
+      entryFromProduct({ name: product.name, price: formatPrice(product) }),
     ]);
     return product;
   });

@@ -1,7 +1,8 @@
 import { addDays, addHours, set } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '@/components/ui/Chips';
+import { View } from 'react-native';
+import { Chip } from '@/components/ui/Chips';
 import { Labelled } from '@/components/ui/Field';
 import { TimePicker } from '@/components/ui/TimePicker';
 
@@ -29,12 +30,12 @@ export function WhenField({ label, value, onChange, onClear }: WhenFieldProps): 
   return (
     <Labelled label={label}>
       {value !== null && <TimePicker label={label} value={new Date(value)} onChange={choose} />}
-      <ChipRow>
+      <View className="flex-row flex-wrap gap-x-2">
         {onClear && <Chip label={t('common.notYet')} isOn={value === null} onPress={onClear} />}
         <Chip label={t('common.now')} onPress={() => choose(new Date())} />
         <Chip label={t('common.inAnHour')} onPress={() => choose(addHours(new Date(), 1))} />
         <Chip label={t('common.tomorrowAt9')} onPress={() => onChange(tomorrowMorning())} />
-      </ChipRow>
+      </View>
     </Labelled>
   );
 }

@@ -33,7 +33,6 @@ export const arrivals = pgTable(
     index('arrivals_waiting').on(t.accountId, t.receivedAt).where(isNotNull(t.payload)),
   ],
 );
-export type ArrivalRow = typeof arrivals.$inferSelect;
 
 /** What Decide did with an item. After `drafted` or `automated`, its draft and sends tell the rest. */
 export type ItemOutcome = 'drafting' | 'drafted' | 'automated' | 'skipped' | 'failed';

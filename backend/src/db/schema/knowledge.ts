@@ -37,7 +37,6 @@ export const products = pgTable('products', {
   currency: text().notNull(),
   imageUrl: text(),
 });
-export type ProductRow = typeof products.$inferSelect;
 
 /** Something that the agent can answer with. `originId` is its file or its product. */
 export const entries = pgTable(
