@@ -195,6 +195,31 @@ describe.runIf(!postgresUrl)('the embedded database', () => {
   });
 });
 
+test('SIGTERM lets a call that is with Instagram finish, and records it', async () => {
+  const instagram = await startSimulator({
+    ...META,
+    clock: { now: () => new Date() },
+    hasEchoes: false,
+  });
+  onTestFinished(() => instagram.close());
+  const env = { ...(await ownDatabase()), ...simulatorEnv(instagram.url) };
+  const server = await ownServer(env);
+  instagram.setWebhookUrl(`${server.url}/api/webhooks/instagram`);
+  const owner = await newShop(instagram, await newUser(server.url), { replyDelaySec: 0 });
+  await owner.trigger({ publicReply: 'Hi' });
+  const fault = owner.fault({ type: 'hang' });
+  owner.comment('price');
+  await instagram.waitForFault(fault);
+
+  const exited = server.stop();
+  await expect.poll(() => refusal(owner.call('health'))).not.toBe('accepted');
+  instagram.clearFaults(fault);
+  expect(await exited).toBe(0);
+  const db = await openDatabase(readConfig(env), createLog('error'));
+  const { rows } = await db.pool.query('select state from sends').finally(db.close);
+  expect(rows).toEqual([{ state: 'sent' }]);
+});
+
 test.each([
   ['running', false],
   ['killed partway', true],

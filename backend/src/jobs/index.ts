@@ -1,6 +1,7 @@
 import { SECOND } from '../clock.ts';
 import type { Context } from '../context.ts';
 import type { JobName, JobPayloads } from '../db/jobs.ts';
+import { inParallel } from '../in-parallel.ts';
 import { repeat, type Stoppable } from '../repeat.ts';
 import { findAccounts } from '../repositories/accounts.repository.ts';
 import { accountsLackingVectors } from '../repositories/knowledge.repository.ts';
@@ -22,8 +23,10 @@ interface Job<N extends JobName> {
 }
 
 async function checkConnections(ctx: Context): Promise<void> {
-  for (const account of await findAccounts(ctx.db.orm))
-    if (!sendingPause(account, ctx.clock.now())) await checkConnection(ctx, account);
+  const unpaused = (await findAccounts(ctx.db.orm)).filter(
+    (account) => !sendingPause(account, ctx.clock.now()),
+  );
+  await inParallel(unpaused, (account) => checkConnection(ctx, account));
   await checkReceipts(ctx);
 }
 

@@ -50,7 +50,7 @@ export function startPipeline(ctx: Context): Pipeline {
     };
   });
   // A model server is slow, and can write several drafts side by side.
-  const pace = new DraftPace(ctx.config.llm ? 6 : 2);
+  const pace = new DraftPace(ctx.config.llm ? 6 : 1);
   const drafting = new Pump(ctx.log, 8, (ids) => draftItems(ctx, pace, ids));
   const automating = new Pump(ctx.log, 8, (ids) => advanceAutomations(ctx, ids));
   const pumps = [

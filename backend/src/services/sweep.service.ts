@@ -3,6 +3,7 @@ import { DAY, MINUTE, shift } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { accounts, posts, subscribers, type AccountRow } from '../db/schema/index.ts';
 import type { JobPayloads } from '../db/jobs.ts';
+import { inParallel } from '../in-parallel.ts';
 import type { AccountAccess, InstagramEvent } from '../instagram/types.ts';
 import { createIntake } from '../pipeline/intake.ts';
 import { syncPosts } from '../pipeline/posts-sync.ts';
@@ -48,10 +49,14 @@ async function readMissed(
 /** Finds comments and DMs whose webhooks were lost. It never reaches back before the connection, or over a day. */
 export async function sweep(ctx: Context): Promise<void> {
   const intake = createIntake(ctx);
-  for (const account of await findAccounts(ctx.db.orm)) {
+  // The longest unswept go first, so that a sweep which is cut short starves no one.
+  const due = (await findAccounts(ctx.db.orm)).sort(
+    (a, b) => Number(a.sweptAt) - Number(b.sweptAt),
+  );
+  await inParallel(due, async (account) => {
     const now = ctx.clock.now();
     // Calling while throttled lengthens the block.
-    if (sendingPause(account, now)) continue;
+    if (sendingPause(account, now)) return;
     const since = new Date(
       Math.max(
         ...[
@@ -64,10 +69,10 @@ export async function sweep(ctx: Context): Promise<void> {
     const events = await tryInstagram(ctx, account, (access) =>
       readMissed(ctx, account, access, since),
     );
-    if (!events) continue;
+    if (!events) return;
     await intake(events.map((event) => ({ ...event, isSwept: true })));
     await ctx.db.orm.update(accounts).set({ sweptAt: now }).where(eq(accounts.id, account.id));
-  }
+  });
 }
 
 /** Makes sure that a commented post is known, and remembers its boosted copy for the sweep. */
@@ -89,18 +94,19 @@ export async function notePost(
 
 /** Looks up the names and pictures of DM senders. Some people withhold them, and stay unnamed. */
 export async function fetchProfiles(ctx: Context, subscriberIds: string[]): Promise<void> {
-  for (const person of await findSubscribers(
+  const people = await findSubscribers(
     ctx.db.orm,
     [anyOf(subscribers.id, subscriberIds)],
     subscriberIds.length,
-  )) {
+  );
+  await inParallel(people, async (person) => {
     const [account] = await findAccounts(ctx.db.orm, eq(accounts.id, person.accountId));
-    if (!account || person.avatarUrl || sendingPause(account, ctx.clock.now())) continue;
+    if (!account || person.avatarUrl || sendingPause(account, ctx.clock.now())) return;
     const profile = await tryInstagram(ctx, account, (access) =>
       ctx.instagram.personProfile(access, person.platformUserId),
     );
-    if (!profile) continue;
+    if (!profile) return;
     await ctx.db.orm.update(subscribers).set(profile).where(eq(subscribers.id, person.id));
     ctx.bus.emit('accountChanged', account.id);
-  }
+  });
 }

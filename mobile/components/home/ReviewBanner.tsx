@@ -27,23 +27,25 @@ export function ReviewBanner({
     <Pressable
       role="button"
       onPress={() => router.navigate('/review')}
-      className={`flex-row items-center gap-1 rounded-2xl p-4 active:opacity-80 ${pendingReviews > 0 ? 'bg-action' : 'bg-surface'}`}
+      className={`rounded-2xl p-4 active:opacity-80 ${pendingReviews > 0 ? 'bg-action' : 'bg-surface'}`}
     >
-      <View className="flex-1">
-        <Txt size="figure" tone={tone} testID="pending-count">
-          {pendingReviews}
+      <View className="flex-row items-center gap-1">
+        <View className="flex-1">
+          <Txt size="figure" tone={tone} testID="pending-count">
+            {pendingReviews}
+          </Txt>
+          <Txt size="strong" tone={tone}>
+            {t('home.repliesToReview', { count: pendingReviews })}
+          </Txt>
+        </View>
+        <Txt size="label" tone={tone} className="shrink text-right">
+          {aside}
         </Txt>
-        <Txt size="strong" tone={tone}>
-          {t('home.repliesToReview', { count: pendingReviews })}
-        </Txt>
-        <Hint tone={tone}>
-          {t('home.todayHeldTodayWeek', { today: today.held, week: week.held })}
-        </Hint>
+        <Icon name="chevron-forward" size={18} color={tone} />
       </View>
-      <Txt size="label" tone={tone} className="shrink text-right">
-        {aside}
-      </Txt>
-      <Icon name="chevron-forward" size={18} color={tone} />
+      <Hint tone={tone}>
+        {t('home.todayHeldTodayWeek', { today: today.held, week: week.held })}
+      </Hint>
     </Pressable>
   );
 }

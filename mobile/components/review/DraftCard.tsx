@@ -98,14 +98,14 @@ export function DraftCard({ draft, actions, isSelected, isCurrent }: DraftCardPr
             <Button
               isSmall
               look="outlined"
-              className="min-w-[90px] flex-1 !px-1"
+              className="min-w-[76px] flex-1 !px-1"
               icon="create-outline"
               label={t('review.edit')}
               onPress={steadily(() => router.push(`/draft/${draft.id}`))}
             />
             <Button
               isSmall
-              className="min-w-[90px] flex-1 !px-1"
+              className="min-w-[104px] flex-1 !px-1"
               icon="checkmark"
               label={t('review.approve')}
               onPress={steadily(() => actions.approve(draft))}

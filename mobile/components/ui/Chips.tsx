@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
+import { useIsWide } from '@/hooks/useIsWide';
 
 interface ChipProps {
   label: string;
@@ -33,8 +34,14 @@ export function Chip({ label, isOn, icon, ariaLabel, onPress }: ChipProps): Reac
   );
 }
 
-/** Chips in one row that scrolls sideways. */
+/** Chips on as many lines as they need. */
+export function ChipWrap({ children }: PropsWithChildren): ReactElement {
+  return <View className="shrink flex-row flex-wrap gap-x-2">{children}</View>;
+}
+
+/** Chips in one row that scrolls sideways. A mouse cannot, so on a wide screen they wrap. */
 export function ChipRow({ children }: PropsWithChildren): ReactElement {
+  if (useIsWide()) return <ChipWrap>{children}</ChipWrap>;
   return (
     <ScrollView
       horizontal

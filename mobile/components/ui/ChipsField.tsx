@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chips';
+import { Chip, ChipWrap } from '@/components/ui/Chips';
 import { FIELD_BOX, Input, Labelled } from '@/components/ui/Field';
 
 interface ChipsFieldProps {
@@ -45,7 +45,7 @@ export function ChipsField({
         />
         <Button look="outlined" isLocal label={t('common.add')} onPress={handleAdd} />
       </View>
-      <View className="flex-row flex-wrap gap-x-2">
+      <ChipWrap>
         {values.map((value) => (
           <Chip
             key={value}
@@ -55,7 +55,7 @@ export function ChipsField({
             onPress={() => onChange(values.filter((each) => each !== value))}
           />
         ))}
-      </View>
+      </ChipWrap>
     </Labelled>
   );
 }

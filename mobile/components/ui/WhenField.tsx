@@ -1,8 +1,7 @@
 import { addDays, addHours, set } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip } from '@/components/ui/Chips';
+import { Chip, ChipWrap } from '@/components/ui/Chips';
 import { Labelled } from '@/components/ui/Field';
 import { TimePicker } from '@/components/ui/TimePicker';
 
@@ -30,12 +29,12 @@ export function WhenField({ label, value, onChange, onClear }: WhenFieldProps): 
   return (
     <Labelled label={label}>
       {value !== null && <TimePicker label={label} value={new Date(value)} onChange={choose} />}
-      <View className="flex-row flex-wrap gap-x-2">
+      <ChipWrap>
         {onClear && <Chip label={t('common.notYet')} isOn={value === null} onPress={onClear} />}
         <Chip label={t('common.now')} onPress={() => choose(new Date())} />
         <Chip label={t('common.inAnHour')} onPress={() => choose(addHours(new Date(), 1))} />
         <Chip label={t('common.tomorrowAt9')} onPress={() => onChange(tomorrowMorning())} />
-      </View>
+      </ChipWrap>
     </Labelled>
   );
 }
