@@ -125,6 +125,11 @@ describe('blind spots never post', () => {
     expect(draft).toMatchObject({ kind: 'holding', text: expect.stringMatching(/sorry/i) });
   });
 
+  test('a question that a product’s row cannot answer does not get its price', async () => {
+    expect((await ask('are the silver earrings hypoallergenic?')).text).not.toContain('$40');
+    expect((await ask('I would like to buy the silver earrings')).text).toContain('$40');
+  });
+
   test('a caption with two products settles nothing', async () => {
     const caption = 'Harbour Shirt with the Garden Trousers';
     expect((await ask('how much?', { caption })).confidence).toBeLessThan(70);

@@ -24,6 +24,7 @@ test.each([
   'Great, three weeks and still no parcel',
   'I want my money back',
   'My planter arrived chipped',
+  'the mug cracked after one wash',
   'Can I get a refund?',
 ])('complaint: %s', (text) =>
   expect(labelText(text)).toMatchObject({ sentiment: 'negative', isComplaint: true }),
@@ -33,6 +34,8 @@ test.each([
   'Check out my channel and subscribe',
   'Get 10k followers now, link in my bio',
   'DM us for a collab',
+  'Promote it on @best.pages',
+  '@mara check out this channel http://spam.example',
   'fuck you',
   'you are an idiot',
 ])('flagged: %s', (text) => expect(labelText(text).flagged).toBe(true));
@@ -55,7 +58,21 @@ test('an ordinary shop question is neither a complaint nor flagged', () => {
   expect(marked).toEqual([]);
 });
 
-test('words that the model has never seen show no wish to buy', () => {
-  const texts = ['Какая красота', 'qué bonito está todo', '真好看', 'bruh'];
+test.each([
+  '@jun.example look at this',
+  '@sarah_k check this out',
+  '@worst.idea.ever @price.watch',
+  'check your dms please',
+  'love your channel',
+])('tagging a friend, or speaking of the shop, is ordinary: %s', (text) =>
+  expect(labelText(text)).toMatchObject({
+    flagged: false,
+    isComplaint: false,
+    purchaseIntent: false,
+  }),
+);
+
+test('a greeting, or words that the model has never seen, show no wish to buy', () => {
+  const texts = ['Какая красота', 'qué bonito está todo', '真好看', 'bruh', 'hi', 'hello there'];
   expect(texts.filter((text) => labelText(text).purchaseIntent)).toEqual([]);
 });

@@ -48,11 +48,19 @@ describe('the built-in writer', () => {
     'not good',
     'Cool, a hole on day one',
     'RIP beautiful girl',
+    'Rest in peace, beautiful soul',
+    'Nice try',
     'Its good for what',
     'Payment is successful',
     'Do you sell hats?',
   ])('posts no thank-you for "%s"', async (text) =>
     expect((await draft(message(text), null)).confidence).toBeLessThan(70),
+  );
+
+  test.each(['Need this in my life', 'Just ordered mine!!'])(
+    'drafts thanks for "%s", for review',
+    async (text) =>
+      expect(await draft(message(text), null)).toMatchObject({ kind: 'thanks', confidence: 60 }),
   );
 
   test('apologises for a complaint', async () => {

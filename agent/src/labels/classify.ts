@@ -1,9 +1,10 @@
 import type { Sentiment } from '@reply-agent/contract';
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
+import { isContentWord } from '../text/words.ts';
 import type { Labels } from '../types.ts';
 import type { Wording } from './features.ts';
 import { predict, type Weights } from './linear.ts';
-import { ABUSE, COMPLAINT, PURCHASE, QUESTION, SPAM } from './patterns.ts';
+import { ABUSE, COMPLAINT, PURCHASE, QUESTION, SPAM, TO_THE_SHOP } from './patterns.ts';
 
 /** The trained part of the labels. */
 export type LabelWeights = Record<'spam' | 'purchase' | 'positive' | 'negative', Weights>;
@@ -40,17 +41,26 @@ function sentimentOf(wording: Wording, weights: LabelWeights, isAsking: boolean)
   return good >= 0.5 ? 'positive' : 'neutral';
 }
 
+/** The model learned on YouTube, where "check this out" is never a friend being tagged. */
+function readsAsSpam(wording: Wording, weights: LabelWeights, isQuestion: boolean): boolean {
+  const plain = wording.words.join(' ');
+  if (SPAM.test(plain)) return true;
+  const isOrdinary = wording.hasMention || TO_THE_SHOP.test(plain);
+  if (plain === '' || (isOrdinary && !wording.features.has('#link'))) return false;
+  return predict(weights.spam, wording.features) >= SPAM_AT[isQuestion ? 'question' : 'other'];
+}
+
 /** The labels that these weights give. Cross-validation passes its own. */
 export function classify(wording: Wording, weights: LabelWeights): Labels {
   const { text, features, valence } = wording;
   const plain = wording.words.join(' ');
-  const hasWords = plain !== '';
   const isQuestion = /[?¿؟？]/.test(text) || QUESTION.test(plain);
   const isComplaint = COMPLAINT.test(plain) || valence.emojiNegative >= HOSTILE_EMOJI;
-  const spamAt = isQuestion ? SPAM_AT.question : SPAM_AT.other;
-  const isSpam = SPAM.test(plain) || (hasWords && predict(weights.spam, features) >= spamAt);
-  // The model's prior alone passes the cut-off, so words that it has never seen must not.
-  const hasBuyingWord = wording.words.some((word) => (weights.purchase[word] ?? 0) > 0);
+  const isSpam = readsAsSpam(wording, weights, isQuestion);
+  // The model's prior alone passes the cut-off, so a greeting, or words that it has never seen, must not.
+  const hasBuyingWord = wording.words.some(
+    (word) => isContentWord(word) && (weights.purchase[word] ?? 0) > 0,
+  );
   const wantsToBuy =
     PURCHASE.test(plain) || (hasBuyingWord && predict(weights.purchase, features) >= PURCHASE_AT);
   return {

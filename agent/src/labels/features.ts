@@ -1,4 +1,4 @@
-import { words } from '../text/words.ts';
+import { mentionsSomeone, withoutMentions, words } from '../text/words.ts';
 import type { Features } from './linear.ts';
 import { measureValence, type Valence } from './valence.ts';
 
@@ -7,7 +7,9 @@ const MAX_CHARS = 2200;
 
 export interface Wording {
   text: string;
+  /** Without the handles that it mentions, which are names and not what it says. */
   words: string[];
+  hasMention: boolean;
   valence: Valence;
   features: Features;
 }
@@ -15,7 +17,9 @@ export interface Wording {
 /** Reads a text once for all the labels: its words and word pairs, links and feeling. */
 export function readWording(fullText: string): Wording {
   const text = fullText.slice(0, MAX_CHARS);
-  const wordList = words(text).map((word) => word.replace(/(\p{L})\1{2,}/gu, '$1'));
+  const wordList = words(withoutMentions(text)).map((word) =>
+    word.replace(/(\p{L})\1{2,}/gu, '$1'),
+  );
   const valence = measureValence(text, wordList);
   const features: Features = new Map([['#bias', 1]]);
   const value = 1 / Math.sqrt(Math.max(wordList.length, 4) / 4);
@@ -27,5 +31,5 @@ export function readWording(fullText: string): Wording {
   if (text.includes('?')) features.set('#question', 1);
   features.set('#positive', Math.min(valence.positive, 6) / 3);
   features.set('#negative', Math.min(valence.negative, 6) / 3);
-  return { text, words: wordList, valence, features };
+  return { text, words: wordList, hasMention: mentionsSomeone(text), valence, features };
 }

@@ -10,11 +10,17 @@ export const QUESTION = anyOf(
   'how (?:much|many|long|do|can|to)|is (?:it|this|there)|tell me|let me know|wondering',
 );
 
+const WANTS_IT =
+  '(?:i|ill) (?:want|need|take) (?:this|these|one|two|it)(?! to| for me)|^(?:want|need) (?:this|these|one|it)|take my money';
+
+/** Enthusiasm for a product, which asks for nothing. */
+export const KEEN = anyOf(WANTS_IT, 'just (?:ordered|bought) (?:mine|one|two|it|this|these)');
+
 export const PURCHASE = anyOf(
   'prices?|pricing|how much (?:is|are|for|does|do|would)|^how much|^pp|^cost|^link|link (?:please|pls|plz)',
   '(?:where|how) (?:can|do|could|to) (?:i |we )?(?:buy|order|purchase|book|get (?:this|these|one|it|them))',
   '(?:want|like|love|need|going) to (?:buy|order|purchase|book)|can i (?:buy|order|purchase|book)',
-  '(?:i|ill) (?:want|need|take) (?:this|these|one|two|it)(?! to| for me)|^(?:want|need) (?:this|these|one|it)|take my money',
+  WANTS_IT,
   'in stock|restock\\w*|for sale|still available|(?:this|it|these|they) available|^available',
   '(?:do|can) (?:you|u) (?:ship|deliver|sell)|(?:come|have (?:this|it|these|them)) in|what sizes?|(?:discount|promo|coupon) codes?',
 );
@@ -27,6 +33,9 @@ export const SPAM = anyOf(
   '(?:earn|make|made|earned) \\d[\\d k]* (?:a|per|every|in one|in a) (?:day|week)|you(?: have|ve)? won|claim your|sugar (?:daddy|mommy)|onlyfans',
 );
 
+/** Words that spammers use of themselves, here said of the shop. */
+export const TO_THE_SHOP = anyOf('(?:check|love|like|follow) (?:your|ur)');
+
 export const ABUSE = anyOf(
   'kill (?:yourself|urself|you)|kys|go die|hope you die',
   '(?:you|u|youre|ur) (?:are |r |guys are |people are )?(?:an? |so |such an? |all )?(?:idiots?|morons?|stupid|losers?|ugly|scum|pathetic)',
@@ -35,7 +44,7 @@ export const ABUSE = anyOf(
 export const COMPLAINT = anyOf(
   'scam\\w*|rip ?off|ripped off|fraudsters?|cheat(?:ed|ers|ing)|liars?|thieves|unacceptable|disappoint\\w*|worst|terrible|horrible|awful|disgust\\w*|useless|rubbish|garbage|trash|pathetic|ridiculous|overpriced|rude|furious|angry|upset|unhappy|complain\\w*|ugly|hate|sucks',
   '(?:poor|bad|cheap|low) (?:quality|service|experience|product)|waste of|never (?:again|buying|ordering|shopping)|not (?:happy|satisfied|impressed|worth|as described|what i ordered)|(?:do not|dont) buy|thanks for nothing',
-  '(?<!\\bif (?:\\w+ ){0,4})(?:(?:arrived|came|is|was|are|were|its|received an?|got an?) (?:\\w+ )?(?:broken|damaged|defective|faulty|torn|ripped|chipped|dented|scratched|smashed|shattered|crushed|cracked|stained|leaking|mouldy|moldy)|fell apart|broke|shrank|stopped working|gave me a rash|made me sick)',
+  '(?<!\\bif (?:\\w+ ){0,4})(?:(?:arrived|came|is|was|are|were|its|received an?|got an?) (?:\\w+ )?(?:broken|damaged|defective|faulty|torn|ripped|chipped|dented|scratched|smashed|shattered|crushed|cracked|stained|leaking|mouldy|moldy)|(?:cracked|chipped|faded|ripped|tore|leaked|peeled|snapped) (?:after|within|already|on the first)|fell apart|broke|shrank|stopped working|gave me a rash|made me sick)',
   '(?:sent|received|got) (?:me )?(?:the |a )?wrong|(?:want|give me|demand) (?:my money back|a refund|my refund)|charged (?:me )?twice',
   '(?:i (?:get|have|need|want)|id like|would like) an? (?:full )?refund(?! if)|refund (?:me|my)|wrong (?:item|product)|(?<!\\bif (?:\\w+ ){0,4})(?:item|piece|part) (?:is|was) missing',
   'never (?:arrived|came|received|got my|showed up)|still waiting|still (?:no|nothing)|still (?:hasnt|havent|not|has not|have not) (?:\\w+ )?(?:arrived|come|here|received|heard|got|shipped|delivered)',

@@ -1,6 +1,7 @@
 import { NEGATORS, isContentWord, withoutMentions, wordSet } from '../text/words.ts';
 import type { Labels } from '../types.ts';
 import { readWording } from './features.ts';
+import { KEEN } from './patterns.ts';
 import { isWarmWord } from './valence.ts';
 
 /** A message that needs no knowledge. `mixed` is warm, but says more than praise. */
@@ -13,10 +14,12 @@ const COMPLIMENT =
   /\b(?:lov(?:e|ed|es|ely|ing)|luv|ador\w+|obsessed|beaut\w+|gorgeous|stunning|amazing|awesome|wonderful|fantastic|fab\w*|brilliant|incredible|excellent|perfect\w*|superb|great|best|nice|cute|pretty|cool|sweet|wow|fire|slay|iconic|dreamy|goals|yum\w*|deli(?:sh|cious)|congrat\w+|favou?rite|excited|elegant|(?:so|looks?|very) good|good (?:job|work|one))\b/;
 const ASKS_INDIRECTLY =
   /. (?:what(?! an? )|which|how|where|when|who|why|any)\b|^(?:have|has) |\bfor (?!you\b)/;
+/** Warm words that mourn or mock. */
+const NOT_PRAISE = /\b(?:rip|rest (?:in|easy)|condolences?|nice try|good luck with|yeah right)\b/;
 const GRATITUDE = /\b(?:thanks?|thankyou|thx|ty|cheers)\b/;
 const ASKS_OR_OBJECTS = wordSet(`but though although however except if wish until unless need want
   please pls plz help send tell give looking suggest recommend cancel return refund exchange change
-  waiting late again yet only used was rip`);
+  waiting late again yet only used was`);
 const INTENSIFIERS = wordSet(`so much such absolutely totally super truly always look looks looking
   work job post pic photo new most lot many keep simply well`);
 /** "Love this green dress" names the thing that it praises, and no more. */
@@ -37,11 +40,13 @@ function hasColdClause(text: string): boolean {
 /** Which kind of small talk a message is, or null if it may need an answer. */
 export function smallTalkOf(text: string, labels: Labels): SmallTalk | null {
   if (labels.flagged || labels.isComplaint) return null;
-  const { words, valence } = readWording(withoutMentions(text));
+  const { words, valence } = readWording(text);
   const plain = words.join(' ').replace(/\b(?:cant|cannot) wait\b/, 'excited');
   if (GREETING.test(plain)) return 'greeting';
-  if (labels.isQuestion || labels.purchaseIntent || labels.sentiment !== 'positive') return null;
-  if (valence.negative + valence.emojiNegative > 0) return null;
+  if (labels.isQuestion || valence.negative + valence.emojiNegative > 0) return null;
+  if (KEEN.test(plain)) return 'mixed';
+  if (labels.purchaseIntent || labels.sentiment !== 'positive' || NOT_PRAISE.test(plain))
+    return null;
   if (plain === '') return valence.emojiPositive > 0 ? 'emoji' : null;
 
   const said = plain.split(' ');

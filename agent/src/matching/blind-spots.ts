@@ -18,7 +18,7 @@ export interface Comparison {
 /** What can be asked about any product. */
 export const ATTRIBUTES = terms('price size stock colour link material buy');
 
-const BUYING = terms('buy');
+export const BUYING = terms('buy');
 const CAN_BE_HAD = terms('available buy');
 
 function countryNames(): string[] {

@@ -1,5 +1,5 @@
 import { missingFrom, NEGATORS, terms, tokens } from '../text/words.ts';
-import { ATTRIBUTES } from './blind-spots.ts';
+import { ATTRIBUTES, BUYING } from './blind-spots.ts';
 import type { IndexedEntry, Shelf } from './knowledge-index.ts';
 import { askedCells, cellsOf, describeRow, impliedTopics, overviewCells } from './row-facts.ts';
 
@@ -18,11 +18,11 @@ interface Reading extends RowMatch {
   isNamed: boolean;
 }
 
-/** The reply that a row gives to a question, and whether it is all that the question asks. */
+/** The reply that a row gives to a question, and whether it has all, or none, of what is asked. */
 export function answerFromRow(
   entry: IndexedEntry,
   question: string,
-): { facts: string; isWhole: boolean } {
+): { facts: string; isWhole: boolean; isBeside: boolean } {
   const name = terms(entry.title);
   const cells = cellsOf(entry.answer);
   const rest = missingFrom(name, terms(question));
@@ -46,7 +46,7 @@ export function answerFromRow(
     told.length > 0 ? told : overviewCells(cells, entry.title),
     cells,
   );
-  return { facts, isWhole };
+  return { facts, isWhole, isBeside: told.length === 0 && missingFrom(BUYING, rest).length > 0 };
 }
 
 function read(
@@ -61,8 +61,9 @@ function read(
   const isNamed = said > 0 && unsaid === 0;
   const inCells = terms(entry.answer);
   const extra = isOwn ? missingFrom(name, subject).filter((term) => inCells.has(term)).length : 0;
-  const { facts, isWhole } = answerFromRow(entry, question);
-  let confidence = said * 2 >= name.size && said > 0 ? CONFIDENCE.unsure : CONFIDENCE.weak;
+  const { facts, isWhole, isBeside } = answerFromRow(entry, question);
+  let confidence =
+    said * 2 >= name.size && said > 0 && !isBeside ? CONFIDENCE.unsure : CONFIDENCE.weak;
   if (isWhole && isNamed) confidence = isOwn ? CONFIDENCE.named : CONFIDENCE.fromContext;
   else if (isWhole && isOwn && said >= 2) confidence = CONFIDENCE.partlyNamed;
   else if (isWhole && said > 0) confidence = CONFIDENCE.unsure;

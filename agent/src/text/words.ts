@@ -23,9 +23,15 @@ export function words(text: string): string[] {
   return fold(text).match(/[\p{L}\p{N}][\p{L}\p{N}\p{Mc}]*/gu) ?? [];
 }
 
+const MENTION = /(?<![\w.])@[\w.]+/g;
+
+export function mentionsSomeone(text: string): boolean {
+  return text.search(MENTION) >= 0;
+}
+
 /** The text without @mentions, which say who a message is for and not what it asks. */
 export function withoutMentions(text: string): string {
-  return tidy(text.replace(/(?<![\w.])@[\w.]+/g, ' '));
+  return tidy(text.replace(MENTION, ' '));
 }
 
 export const NEGATORS = wordSet(`no not never nothing none neither nor without cannot cant dont

@@ -36,7 +36,7 @@ const FRIENDLY: Phrasebook = {
   remark: ['Thanks for writing to us.', 'Thanks for getting in touch.'],
   sorry: [
     'We’re sorry to hear that. Could you tell us more about what happened?',
-    'So sorry about this. Could you tell us what went wrong?',
+    'So sorry about this. Could you send us a few more details?',
   ],
 };
 
