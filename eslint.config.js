@@ -78,6 +78,10 @@ export default defineConfig(
               importNames: ['Alert'],
               message: 'It does nothing on the web. Use `ask`.',
             },
+            {
+              name: 'date-fns',
+              message: 'Metro would bundle all of it. Import each function by its path.',
+            },
           ],
         },
       ],

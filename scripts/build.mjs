@@ -46,7 +46,7 @@ function buildWeb() {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
   });
-  for (const file of filesIn(fresh).filter((name) => /\.(js|css)$/.test(name)))
+  for (const file of filesIn(fresh).filter((name) => /\.(js|css|ttf)$/.test(name)))
     writeFileSync(join(ROOT, `${file}.gz`), gzipSync(readFileSync(join(ROOT, file))));
   rmSync(dist('web'), { recursive: true, force: true });
   renameSync(join(ROOT, fresh), dist('web'));

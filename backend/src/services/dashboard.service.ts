@@ -1,6 +1,8 @@
 import { TZDate } from '@date-fns/tz';
 import type { Analytics, Dashboard, UpcomingSend } from '@reply-agent/contract';
-import { format, startOfDay, subDays } from 'date-fns';
+import { format } from 'date-fns/format';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
 import { sql } from 'drizzle-orm';
 import { HOUR, shift } from '../clock.ts';
 import type { Context } from '../context.ts';

@@ -1,4 +1,6 @@
-import { format, isValid, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { FIELD_BOX } from '@/components/ui/Field';
 import type { TimePickerProps } from '@/components/ui/TimePicker';

@@ -1,4 +1,6 @@
-import { addDays, addHours, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { set } from 'date-fns/set';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipWrap } from '@/components/ui/Chips';
