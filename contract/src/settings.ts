@@ -70,6 +70,7 @@ export const SwitchResult = z.object({
   /** Requests that were already with Instagram and have not been settled. */
   inFlight: z.int(),
   version: z.int(),
+  switchedAt: Timestamp.nullable(),
 });
 export type SwitchResult = z.infer<typeof SwitchResult>;
 

@@ -1,6 +1,8 @@
-import type { AgentSettings } from '@reply-agent/contract';
+import type { AgentSettings, SwitchRequest, SwitchResult } from '@reply-agent/contract';
+import { apiQuery } from '@/hooks/useApi';
 import { call } from '@/lib/api';
 import { i18n } from '@/lib/i18n';
+import { queryClient } from '@/lib/query-client';
 import { notify } from '@/store/overlay.store';
 
 function report({ inFlight }: { inFlight: number }, done: string): void {
@@ -8,13 +10,24 @@ function report({ inFlight }: { inFlight: number }, done: string): void {
   notify(inFlight > 0 ? late : done);
 }
 
+/** The answer is shown at once, because on a poor network the refresh after it may never come. */
+async function setSwitch(accountId: string, body: SwitchRequest): Promise<SwitchResult> {
+  const params = { id: accountId };
+  const result = await call('setSwitch', { params, body });
+  const { enabled, version, switchedAt } = result;
+  const { queryKey } = apiQuery('getSettings', { params });
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<AgentSettings>(
+    queryKey,
+    (settings) => settings && { ...settings, enabled, version, switchedAt },
+  );
+  return result;
+}
+
 /** The kill switch. The app shows only what the server has answered. */
 export const switchService = {
   async turnOff(accountId: string): Promise<void> {
-    report(
-      await call('setSwitch', { params: { id: accountId }, body: { enabled: false } }),
-      i18n.t('home.offNothingAutomaticWill'),
-    );
+    report(await setSwitch(accountId, { enabled: false }), i18n.t('home.offNothingAutomaticWill'));
   },
 
   async turnAllOff(): Promise<void> {
@@ -22,9 +35,6 @@ export const switchService = {
   },
 
   async turnOn({ accountId, version }: AgentSettings, discardStopped: boolean): Promise<void> {
-    await call('setSwitch', {
-      params: { id: accountId },
-      body: { enabled: true, version, discardStopped },
-    });
+    await setSwitch(accountId, { enabled: true, version, discardStopped });
   },
 };

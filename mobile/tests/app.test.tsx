@@ -10,7 +10,16 @@ import { ApiError } from '@/lib/api-error';
 import { useNetwork } from '@/store/network.store';
 import { useSession } from '@/store/session.store';
 import { live } from './support/fake-socket';
-import { account, conversation, draft, event, id, message, page } from './support/fixtures';
+import {
+  account,
+  conversation,
+  draft,
+  event,
+  FIXTURES,
+  id,
+  message,
+  page,
+} from './support/fixtures';
 import { open, pass, press, see, type } from './support/open';
 import { callsTo, refuse, server } from './support/stand-in';
 
@@ -135,6 +144,21 @@ describe('supervision', () => {
     await press('Agent', 'switch');
     await see('You are offline, so nothing was changed.');
     expect(callsTo('setSwitch')).toHaveLength(1);
+  });
+
+  test('an answered On shows, and can be switched off, though the refresh after it hangs', async () => {
+    await open('/', {
+      getSettings: { ...FIXTURES.getSettings, enabled: false },
+      getDashboard: { ...FIXTURES.getDashboard, stopped: { drafts: 0, automations: 0 } },
+      setSwitch: ({ body }) => ({ ...FIXTURES.setSwitch, enabled: body.enabled }),
+    });
+    await see('Agent is off');
+    server.answers.getSettings = () => new Promise(() => {});
+    await press('Agent', 'switch');
+    await see('Agent is on');
+    await press('Agent', 'switch');
+    await see('Agent is off');
+    expect(callsTo('setSwitch').map(({ body }) => body.enabled)).toEqual([true, false]);
   });
 
   test.each([

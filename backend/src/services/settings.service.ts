@@ -14,7 +14,7 @@ import { dmPeaksSince } from '../repositories/dm-limit.repository.ts';
 import { lastReviewed } from '../repositories/drafts.repository.ts';
 import { findOutgoing } from '../repositories/sends.repository.ts';
 import { settingsHold } from '../rules/decide.ts';
-import { isoOrNull } from './views.ts';
+import { toSwitchState } from './views.ts';
 
 const EVIDENCE_REVIEWS = 200;
 
@@ -29,9 +29,8 @@ const LOGGED = [
 export function toSettings(account: AccountRow): AgentSettings {
   return AgentSettings.parse({
     ...account,
+    ...toSwitchState(account),
     accountId: account.id,
-    version: account.switchVersion,
-    switchedAt: isoOrNull(account.switchedAt),
   });
 }
 

@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import type { SwitchRequest, SwitchResult } from '@reply-agent/contract';
+import type { RouteOutput, SwitchRequest, SwitchResult } from '@reply-agent/contract';
 import { eq, isNotNull } from 'drizzle-orm';
 import { SECOND, shift } from '../clock.ts';
 import type { Context, Owner } from '../context.ts';
@@ -11,6 +11,7 @@ import { loadTriggers } from '../pipeline/trigger-match.ts';
 import { Refusal } from '../refusal.ts';
 import { findAccounts } from '../repositories/accounts.repository.ts';
 import { findItemsWithPeople, isMissed } from '../repositories/items.repository.ts';
+import { found } from '../repositories/rows.ts';
 import {
   countUnsettled,
   findOutgoing,
@@ -18,6 +19,7 @@ import {
   stopWaiting,
 } from '../repositories/sends.repository.ts';
 import { PRIVATE_REPLY_WINDOW_MS } from '../rules/windows.ts';
+import { toSwitchState } from './views.ts';
 
 const IN_FLIGHT_WAIT_MS = 2 * SECOND;
 const IN_FLIGHT_POLL_MS = 20;
@@ -38,24 +40,27 @@ function flip(ledger: Ledger, owner: Owner, account: AccountRow, enabled: boolea
   ledger.touch(account.id);
 }
 
-/** Stops everything waiting, then gives the requests that are already with Instagram a moment to end. */
-async function switchOff(
-  ctx: Context,
-  owner: Owner,
-  accountIds: string[],
-): Promise<Omit<SwitchResult, 'enabled'>> {
-  const version = await withLedger(ctx, accountIds, async (ledger) => {
+/** Stops everything waiting, and returns the accounts as they then stand. */
+function switchOff(ctx: Context, owner: Owner, accountIds: string[]): Promise<AccountRow[]> {
+  return withLedger(ctx, accountIds, async (ledger) => {
     for (const account of ledger.accounts) {
       flip(ledger, owner, account, false);
       await stopWaiting(ledger.tx, account.id);
     }
-    return ledger.accounts[0]?.switchVersion ?? 0;
+    return ledger.accounts;
   });
+}
+
+/** Gives the requests that are already with Instagram a moment to end. */
+async function awaitInFlight(
+  ctx: Context,
+  accountIds: string[],
+): Promise<RouteOutput<'stopAllAccounts'>> {
   const deadline = performance.now() + IN_FLIGHT_WAIT_MS;
   for (;;) {
     const { stopped, sending, unconfirmed } = await countUnsettled(ctx.db.orm, accountIds);
     if (sending === 0 || performance.now() >= deadline)
-      return { stopped, inFlight: sending + unconfirmed, version };
+      return { stopped, inFlight: sending + unconfirmed };
     await setTimeout(IN_FLIGHT_POLL_MS);
   }
 }
@@ -81,7 +86,7 @@ function switchOn(
         ledger.signal('sendsDue', accountId);
       }
     }
-    return { enabled: true, stopped: 0, inFlight: 0, version: account.switchVersion };
+    return { ...toSwitchState(account), stopped: 0, inFlight: 0 };
   });
 }
 
@@ -92,21 +97,19 @@ export async function setSwitch(
   accountId: string,
   request: SwitchRequest,
 ): Promise<SwitchResult> {
-  return request.enabled
-    ? switchOn(ctx, owner, accountId, request)
-    : { enabled: false, ...(await switchOff(ctx, owner, [accountId])) };
+  if (request.enabled) return switchOn(ctx, owner, accountId, request);
+  const account = found(await switchOff(ctx, owner, [accountId]));
+  return { ...toSwitchState(account), ...(await awaitInFlight(ctx, [accountId])) };
 }
 
 export async function stopAllAccounts(
   ctx: Context,
   owner: Owner,
-): Promise<Omit<SwitchResult, 'enabled'>> {
+): Promise<RouteOutput<'stopAllAccounts'>> {
   const owned = await findAccounts(ctx.db.orm, eq(accounts.userId, owner.userId));
-  return switchOff(
-    ctx,
-    owner,
-    owned.map((account) => account.id),
-  );
+  const accountIds = owned.map((account) => account.id);
+  await switchOff(ctx, owner, accountIds);
+  return awaitInFlight(ctx, accountIds);
 }
 
 /** The oldest arrival that catching up still looks at. */

@@ -1,4 +1,4 @@
-import type { SocialAccount } from '@reply-agent/contract';
+import type { SocialAccount, SwitchResult } from '@reply-agent/contract';
 import type { AccountRow } from '../db/schema/index.ts';
 import { sendingPause } from '../rules/pause.ts';
 
@@ -28,4 +28,11 @@ export function toSocialAccount(account: AccountRow, now: Date): SocialAccount {
 
 export function sumOf(tallies: { count: number }[]): number {
   return tallies.reduce((sum, tally) => sum + tally.count, 0);
+}
+
+export function toSwitchState(
+  account: AccountRow,
+): Pick<SwitchResult, 'enabled' | 'version' | 'switchedAt'> {
+  const { enabled, switchVersion, switchedAt } = account;
+  return { enabled, version: switchVersion, switchedAt: isoOrNull(switchedAt) };
 }

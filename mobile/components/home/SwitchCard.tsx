@@ -29,8 +29,8 @@ export function SwitchCard({ settings, dashboard }: SwitchCardProps): ReactEleme
     setStopped(null);
     return switchService.turnOn(settings, discard);
   });
-  const flip = useAction(async (isOn: boolean) => {
-    if (!isOn) return switchService.turnOff(settings.accountId);
+  const turnOff = useAction(() => switchService.turnOff(settings.accountId));
+  const askToTurnOn = useAction(async () => {
     const now = await call('getDashboard', { params: { id: settings.accountId } });
     if (now.stopped.drafts + now.stopped.automations > 0) setStopped(now.stopped);
     else await switchService.turnOn(settings, false);
@@ -58,8 +58,8 @@ export function SwitchCard({ settings, dashboard }: SwitchCardProps): ReactEleme
         <Toggle
           label={t('home.agent')}
           isOn={enabled}
-          isBusy={flip.isBusy || turnOn.isBusy}
-          onChange={flip.run}
+          isBusy={enabled ? turnOff.isBusy : askToTurnOn.isBusy || turnOn.isBusy}
+          onChange={enabled ? turnOff.run : askToTurnOn.run}
         />
       </View>
       <Pressable

@@ -175,7 +175,7 @@ export const FIXTURES: Answers = {
   },
   getSettings: settings,
   updateSettings: settings,
-  setSwitch: { enabled: false, stopped: 0, inFlight: 0, version: 9 },
+  setSwitch: { enabled: false, stopped: 0, inFlight: 0, version: 9, switchedAt: at },
   getSettingsEvidence: {
     reviews: Array.from({ length: 20 }, (_, i) => ({
       confidence: i < 10 ? 90 : 50,
