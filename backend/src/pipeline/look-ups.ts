@@ -1,9 +1,14 @@
-import { eq, lte, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { MINUTE, shift } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { accounts, sends } from '../db/schema/index.ts';
 import { findAccounts } from '../repositories/accounts.repository.ts';
-import { findOutgoing, knownPlatformIds, type Outgoing } from '../repositories/sends.repository.ts';
+import {
+  findOutgoing,
+  knownPlatformIds,
+  nextToLookUp,
+  type Outgoing,
+} from '../repositories/sends.repository.ts';
 import { sendingPause } from '../rules/pause.ts';
 import { accessFor } from './access.ts';
 import { withLedger } from './ledger.ts';
@@ -75,16 +80,7 @@ async function settleUnconfirmed(ctx: Context, found: Outgoing): Promise<void> {
  * within Instagram's two Conversations calls a second. Returns whether there were any.
  */
 export async function lookUpUnconfirmed(ctx: Context): Promise<boolean> {
-  const due = await findOutgoing(
-    ctx.db.orm,
-    sql`${sends.state} = 'unconfirmed'`,
-    lte(sends.dueAt, ctx.clock.now()),
-  );
-  const firsts = new Map(
-    due
-      .reverse()
-      .map((each) => [`${each.send.accountId} ${each.send.kind === 'public_reply'}`, each]),
-  );
-  await Promise.all([...firsts.values()].map((outgoing) => settleUnconfirmed(ctx, outgoing)));
-  return firsts.size > 0;
+  const due = await nextToLookUp(ctx.db.orm, ctx.clock.now());
+  await Promise.all(due.map((outgoing) => settleUnconfirmed(ctx, outgoing)));
+  return due.length > 0;
 }

@@ -207,3 +207,12 @@ export async function nextToGo(
   });
   return found.sort((a, b) => a.send.dueAt.getTime() - b.send.dueAt.getTime());
 }
+
+/** Of each account's unconfirmed sends, the DM and the public reply whose look-up is most overdue. */
+export function nextToLookUp(db: Queryable, now: Date): Promise<Outgoing[]> {
+  return findOutgoing(
+    db,
+    sql`sends.id = any(array(select distinct on (account_id, kind = 'public_reply') id from sends
+      where state = 'unconfirmed' and due_at <= ${now} order by account_id, kind = 'public_reply', due_at, id))`,
+  );
+}
