@@ -120,7 +120,6 @@ test('a backup taken while the server runs restores whole, switched off, with it
     'users',
     'connections',
     'items',
-    'drafts',
     'triggers',
     'phrasings',
     'knowledge_files',
@@ -132,6 +131,10 @@ test('a backup taken while the server runs restores whole, switched off, with it
   expect(
     await rows('select enabled, state from accounts a join sends on account_id = a.id'),
   ).toEqual([{ enabled: false, state: 'unconfirmed' }]);
+  const [{ id, text }] = await owner.drafts();
+  expect(await rows('select id, text, state, held from drafts')).toEqual([
+    { id, text, state: 'pending', held: { code: 'from_backup' } },
+  ]);
   expect(await rows('select state from broadcasts order by send_at')).toEqual([
     { state: 'cancelled' },
     { state: 'scheduled' },

@@ -18,6 +18,7 @@ const WORDING = {
   stopped: 'Stopped when the agent was switched off',
   caught_up: 'Arrived while the agent was off',
   held_by_owner: 'You held this reply',
+  from_backup: 'Restored from a backup, so it may have been answered already',
   retried: 'Back for another try',
 
   // Skipped or cancelled

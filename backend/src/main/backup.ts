@@ -96,6 +96,10 @@ async function haltRestored(tx: Tx, now: Date): Promise<void> {
     })
     .where(sql`state in ('waiting', 'stopped', 'sending', 'unconfirmed')`);
   await tx
+    .update(schema.drafts)
+    .set({ held: { code: 'from_backup' }, heldReason: 'from_backup' })
+    .where(sql`state = 'pending'`);
+  await tx
     .update(schema.broadcasts)
     .set({ state: 'cancelled', wakeAt: null })
     .where(sql`state = 'sending' or wake_at <= ${now}`);
