@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { MINUTE } from '../src/clock.ts';
+import { refusal, times } from './support/file-world.ts';
 import { FAQ, QUESTIONS } from './support/owner.ts';
 import { startWorld } from './support/world.ts';
 
@@ -79,6 +80,33 @@ describe('answers', () => {
     });
     await owner.api('deleteProduct', {}, product.id);
     expect(await ask(owner, question)).toMatchObject({ outcome: 'review', source: null });
+  });
+
+  test('a changed price stops the replies that quote the old one, until the owner has seen that', async () => {
+    const owner = await world.newOwner();
+    const mug = { name: 'Speckled Mug', price: 24, currency: 'USD', imageUrl: null };
+    const { id } = await owner.api('createProduct', mug);
+    for (const from of ['mara.example', 'jun.example'])
+      owner.comment('How much is the speckled mug?', from);
+    await world.settle();
+    const [approved, pending] = await owner.drafts();
+    await owner.api('approveDraft', {}, approved.id);
+    await owner.api('updateSettings', { mode: 'auto' });
+    owner.comment('How much is the speckled mug?', 'ira.example');
+    await world.settle();
+
+    await owner.api('updateProduct', { ...mug, price: 28 }, id);
+    await world.advance(MINUTE);
+    expect(owner.requests()).toEqual([]);
+    expect((await owner.drafts()).map((draft) => draft.heldReason)).toEqual(
+      times(3, () => 'source_changed'),
+    );
+    expect(await refusal(owner.api('approveDraft', { version: pending.version }, pending.id))).toBe(
+      '409 draft_conflict',
+    );
+    await owner.api('approveDraft', {}, approved.id);
+    await world.advance(MINUTE);
+    expect(owner.delivered()).toMatchObject([{ text: expect.stringContaining('$24') }]);
   });
 
   test('the sandbox follows the voice and the rules, and records nothing', async () => {

@@ -146,6 +146,7 @@ describe('the gate', () => {
       { account: { enabled: false }, send: { switchVersion: 1 } },
       'stopped stopped send send',
     ],
+    ['its answer was changed', { isOutdated: true }, 'requeue send requeue send'],
     ['now supervised', { account: { mode: 'supervised' } }, 'requeue send send send'],
     ['now under the threshold', { account: { threshold: 91 } }, 'requeue send send send'],
     ['AI paused', { person: { aiPaused: true } }, 'requeue skipped send send'],

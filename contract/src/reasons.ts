@@ -15,6 +15,7 @@ const WORDING = {
   unsupported_fact: 'Has a price, number or link that your sources lack',
   writer_unavailable: 'The model server did not answer, so this is the built-in draft',
   not_indexed: 'Your knowledge is still being indexed',
+  source_changed: 'The answer behind this draft was changed or deleted',
   stopped: 'Stopped when the agent was switched off',
   caught_up: 'Arrived while the agent was off',
   held_by_owner: 'You held this reply',

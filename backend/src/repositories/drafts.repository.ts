@@ -72,6 +72,20 @@ export function matchesFilter(accountId: string, filter: DraftFilter): SQL | und
   );
 }
 
+/** The query's draft repeats an answer that is no longer there, and the owner has not been shown that. */
+export const isOutdated = sql<boolean>`(drafts.entry_id is not null
+  and drafts.held_reason is distinct from 'source_changed' and drafts.decision is distinct from 'edited'
+  and not exists (select 1 from entries e where e.id = drafts.entry_id::uuid offset 0))`;
+
+/** Marks the outdated drafts in the queue. Their version rises, so an approval made without the mark is refused. */
+export async function markOutdated(db: Queryable, accountId: string): Promise<void> {
+  const code = 'source_changed';
+  await db
+    .update(drafts)
+    .set({ held: { code }, heldReason: code, version: sql`version + 1` })
+    .where(and(eq(drafts.accountId, accountId), eq(drafts.state, 'pending'), isOutdated));
+}
+
 /** When the person of the query's `drafts` row last wrote. */
 const lastInbound = sql`(select p.last_inbound_at from subscribers p where p.id = drafts.subscriber_id)`;
 

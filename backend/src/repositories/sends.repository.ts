@@ -14,6 +14,7 @@ import {
 } from '../db/schema/index.ts';
 import { automationText } from './automation-text.ts';
 import { dmClaims } from './dm-limit.repository.ts';
+import { isOutdated } from './drafts.repository.ts';
 import { packed } from './packed.ts';
 import { anyOf, unindexed } from './sql.ts';
 
@@ -31,6 +32,7 @@ export interface Candidate extends Outgoing {
   claims: number[];
   publicReplies: number;
   hasHadNotice: boolean;
+  isOutdated: boolean;
 }
 
 const OUTGOING = {
@@ -92,6 +94,7 @@ export function dueCandidates(
       order by s.priority, s.due_at, s.id limit ${perLane}) w))`;
   return selectOutgoing<Omit<Candidate, keyof Outgoing>>(db, due, {
     automationText,
+    isOutdated,
     claims: dmClaims(now, sql`c.id <> sends.id`),
     publicReplies: sql<number>`case when sends.kind = 'public_reply' then (select count(*)::int from sends c join items i on i.id = c.item_id
       where c.subscriber_id = sends.subscriber_id and c.claimed_at > ${dayAgo} and c.kind = 'public_reply'

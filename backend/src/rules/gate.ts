@@ -18,6 +18,8 @@ export interface GateFacts {
   person: Pick<SubscriberRow, 'lastInboundAt' | 'optedOut' | 'aiPaused' | 'aiPausedUntil'>;
   item: Pick<ItemRow, 'at' | 'withdrawn'> | null;
   confidence: number;
+  /** The answer that the draft repeats has been changed or deleted since. */
+  isOutdated: boolean;
   /** What would go out. Null once its automation is switched off or deleted. */
   text: string | null;
   meter: DmMeter;
@@ -69,6 +71,11 @@ const switchedOn: Check = ({ account, send }, sender) => {
   return { action: 'stopped', reason: { code: 'stopped' } };
 };
 
+const stillTrue: Check = ({ isOutdated }, sender) =>
+  isOutdated && (sender === 'agent' || sender === 'approved')
+    ? { action: 'requeue', reason: { code: 'source_changed' } }
+    : null;
+
 const stillAutomatic: Check = ({ account, confidence }, sender) => {
   const reason = sender === 'agent' ? settingsHold(account, confidence) : null;
   return reason && { action: 'requeue', reason };
@@ -113,6 +120,7 @@ const CHECKS: Check[] = [
   stillWanted,
   checkExpiry,
   switchedOn,
+  stillTrue,
   stillAutomatic,
   notPausedHere,
   personAllows,

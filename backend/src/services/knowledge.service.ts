@@ -13,6 +13,7 @@ import { newId } from '../db/schema/columns.ts';
 import { knowledgeFiles } from '../db/schema/index.ts';
 import { withLedger } from '../pipeline/ledger.ts';
 import { Refusal } from '../refusal.ts';
+import { markOutdated } from '../repositories/drafts.repository.ts';
 import {
   addEntries,
   findFiles,
@@ -42,6 +43,7 @@ export function changeKnowledge<T>(
   return withLedger(ctx, [accountId], async (ledger) => {
     const result = await change(ledger.tx);
     await raiseKnowledgeVersion(ledger.tx, accountId);
+    await markOutdated(ledger.tx, accountId);
     ledger.enqueue('embed-knowledge', { accountId });
     ledger.touch(accountId);
     return result;
