@@ -21,10 +21,16 @@ export default function AnswerScreen(): ReactElement {
       <Card>
         <Field
           label={t('train.question')}
+          placeholder={t('train.questionExample')}
           hint={t('train.asCustomerWouldAsk')}
           {...form.field('question')}
         />
-        <Field label={t('train.answer')} multiline {...form.field('answer')} />
+        <Field
+          label={t('train.answer')}
+          placeholder={t('train.answerExample')}
+          multiline
+          {...form.field('answer')}
+        />
       </Card>
     </EditorScreen>
   );

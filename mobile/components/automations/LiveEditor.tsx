@@ -36,6 +36,7 @@ export function LiveEditor({
         />
         <Field
           label={t('automations.dmText')}
+          placeholder={t('automations.dmExample')}
           multiline
           hint={t('automations.sentAtOnceOnce')}
           {...form.field('liveDmText')}

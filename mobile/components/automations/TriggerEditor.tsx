@@ -92,10 +92,16 @@ export function TriggerEditor({ trigger }: { trigger: Trigger | null }): ReactEl
         )}
       </Card>
       <Card title={t('automations.then')}>
-        <Field label={t('automations.dmText')} multiline {...form.field('dmText')} />
+        <Field
+          label={t('automations.dmText')}
+          placeholder={t('automations.dmExample')}
+          multiline
+          {...form.field('dmText')}
+        />
         {isComment && (
           <Field
             label={t('automations.publicReply')}
+            placeholder={t('automations.publicReplyExample')}
             multiline
             hint={t('automations.withDmTooPosted')}
             {...form.field('publicReply')}

@@ -25,6 +25,7 @@ export function Sandbox(): ReactElement {
       <Card>
         <Field
           label={t('train.sampleComment')}
+          placeholder={t('train.questionExample')}
           multiline
           hint={t('train.nothingSentOrRecorded')}
           {...form.field('text')}

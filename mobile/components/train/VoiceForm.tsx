@@ -51,10 +51,15 @@ export function VoiceForm({ voice }: { voice: BrandVoice }): ReactElement {
           />
           <Field
             label={t('train.greeting')}
+            placeholder={t('train.greetingExample')}
             hint={t('train.leaveEmptyForTones')}
             {...form.field('greeting')}
           />
-          <Field label={t('train.signOff')} {...form.field('signOff')} />
+          <Field
+            label={t('train.signOff')}
+            placeholder={t('train.signOffExample')}
+            {...form.field('signOff')}
+          />
           <Field
             label={t('train.freeText')}
             multiline

@@ -25,7 +25,7 @@ export function Chip({ label, isOn, icon, ariaLabel, onPress }: ChipProps): Reac
       <View
         className={`flex-row items-center justify-center gap-1 rounded-full px-3 py-1.5 ${isOn ? 'bg-action' : 'bg-incoming'}`}
       >
-        <Txt size="label" tone={tone} className="shrink">
+        <Txt size="chip" tone={tone} className="shrink">
           {label}
         </Txt>
         {icon && <Icon name={icon} size={14} color={tone} />}
@@ -47,7 +47,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
       horizontal
       showsHorizontalScrollIndicator={false}
       className="shrink grow-0"
-      contentContainerClassName="items-center gap-2"
+      contentContainerClassName="items-center gap-1.5"
     >
       {children}
     </ScrollView>

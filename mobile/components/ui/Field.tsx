@@ -9,7 +9,7 @@ export function Input({ className = '', ...props }: TextInputProps): ReactElemen
   return (
     <TextInput
       placeholderTextColor={useColors()['ink-soft']}
-      className={`font-regular text-[16px] text-ink ${className}`}
+      className={`font-regular text-[16px] text-ink web:outline-action ${className}`}
       {...props}
     />
   );

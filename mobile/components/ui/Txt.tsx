@@ -10,6 +10,7 @@ const SIZES = {
   body: 'font-regular text-[15px] leading-[21px]',
   label: 'font-strong text-[13px] leading-[18px]',
   small: 'font-regular text-[13px] leading-[18px]',
+  chip: 'font-strong text-[12px] leading-[18px]',
   tiny: 'font-mid text-[11px] leading-[15px]',
 };
 const TONES = {
