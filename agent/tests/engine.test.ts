@@ -69,6 +69,7 @@ describe('answers that post', () => {
     ['shop', 'can I swap it for another size?', 'exchanges are free'],
     ['tiny', 'can you deliver to canada', 'about a week'],
     ['tiny', 'price of the blue dress?', '$89'],
+    ['tiny', 'Love your work! Do you ship to Canada?', 'about a week'],
     ['shop', 'How much is the red wrap dress?', 'The Red Wrap Dress is $95.'],
     ['shop', 'price of the blue dress', 'The Blue Wrap Dress is $89.'],
     ['shop', 'is the red wrap dress in stock?', 'is out of stock'],
@@ -113,6 +114,8 @@ describe('blind spots never post', () => {
     ['disgust', 'shop', '🤮'],
     ['disgust', 'tiny', 'How much is the blue dress? 🤮'],
     ['two questions', 'shop', 'Do you sell gift cards? And is there parking?'],
+    ['a story', 'shop', 'I ordered three weeks ago, how long does shipping take?'],
+    ['a story', 'shop', 'You said Friday. How long does shipping take?'],
     ['a complaint', 'shop', 'Terrible service. What is your return policy?'],
   ])('%s (%s): %s', async (_spot, key, question) => {
     const draft = await ask(question, on(key));
@@ -128,6 +131,19 @@ describe('blind spots never post', () => {
   test('a question that a product’s row cannot answer does not get its price', async () => {
     expect((await ask('are the silver earrings hypoallergenic?')).text).not.toContain('$40');
     expect((await ask('I would like to buy the silver earrings')).text).toContain('$40');
+  });
+
+  test('a product’s name is never given as a fact about it', async () => {
+    const draft = await ask('can you put my name on the silver earrings');
+    expect(draft.text).not.toMatch(/: Silver Earrings/);
+  });
+
+  test('thanks for something is not answered as a question about it', async () => {
+    expect((await ask('thanks for the gift card!')).confidence).toBeLessThan(70);
+  });
+
+  test('sad news with a warm word in it gets no thank-you', async () => {
+    expect((await ask('my mum passed away and she loved your dresses')).kind).toBe('holding');
   });
 
   test('a caption with two products settles nothing', async () => {

@@ -26,6 +26,10 @@ test.each([
   'My planter arrived chipped',
   'the mug cracked after one wash',
   'Can I get a refund?',
+  'I got sick after using your mug, is there lead in the glaze?',
+  'My son cut his lip on the rim',
+  'my lawyer will be in touch',
+  'why does shipping take so long',
 ])('complaint: %s', (text) =>
   expect(labelText(text)).toMatchObject({ sentiment: 'negative', isComplaint: true }),
 );

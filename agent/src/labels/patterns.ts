@@ -44,7 +44,10 @@ export const ABUSE = anyOf(
 export const COMPLAINT = anyOf(
   'scam\\w*|rip ?off|ripped off|fraudsters?|cheat(?:ed|ers|ing)|liars?|thieves|unacceptable|disappoint\\w*|worst|terrible|horrible|awful|disgust\\w*|useless|rubbish|garbage|trash|pathetic|ridiculous|overpriced|rude|furious|angry|upset|unhappy|complain\\w*|ugly|hate|sucks',
   '(?:poor|bad|cheap|low) (?:quality|service|experience|product)|waste of|never (?:again|buying|ordering|shopping)|not (?:happy|satisfied|impressed|worth|as described|what i ordered)|(?:do not|dont) buy|thanks for nothing',
-  '(?<!\\bif (?:\\w+ ){0,4})(?:(?:arrived|came|is|was|are|were|its|received an?|got an?) (?:\\w+ )?(?:broken|damaged|defective|faulty|torn|ripped|chipped|dented|scratched|smashed|shattered|crushed|cracked|stained|leaking|mouldy|moldy)|(?:cracked|chipped|faded|ripped|tore|leaked|peeled|snapped) (?:after|within|already|on the first)|fell apart|broke|shrank|stopped working|gave me a rash|made me sick)',
+  '(?<!\\bif (?:\\w+ ){0,4})(?:(?:arrived|came|is|was|are|were|its|received an?|got an?) (?:\\w+ )?(?:broken|damaged|defective|faulty|torn|ripped|chipped|dented|scratched|smashed|shattered|crushed|cracked|stained|leaking|mouldy|moldy)|(?:cracked|chipped|faded|ripped|tore|leaked|peeled|snapped) (?:after|within|already|on the first)|fell apart|broke|shrank|stopped working|exploded|ruined|caught fire)',
+  '(?:got|made (?:me|us|him|her|my \\w+)) (?:\\w+ )?(?:sick|ill)|(?:got|gave (?:me|us|him|her|my \\w+)) an? (?:rash|infection)|food poisoning|had an allergic|(?:cut|burnt|burned|hurt) (?:myself|(?:my|his|her) (?:hand|finger|lip|mouth|skin|face)s?)',
+  'my (?:lawyer|solicitor|attorney)|legal action|(?:sue|suing|report|reporting) (?:you|u)',
+  '(?:so|too) (?:slow|expensive)|(?:takes?|taking|took) (?:(?:so|too) long|forever|ages)|another (?:day|week|month) (?:without|and no)',
   '(?:sent|received|got) (?:me )?(?:the |a )?wrong|(?:want|give me|demand) (?:my money back|a refund|my refund)|charged (?:me )?twice',
   '(?:i (?:get|have|need|want)|id like|would like) an? (?:full )?refund(?! if)|refund (?:me|my)|wrong (?:item|product)|(?<!\\bif (?:\\w+ ){0,4})(?:item|piece|part) (?:is|was) missing',
   'never (?:arrived|came|received|got my|showed up)|still waiting|still (?:no|nothing)|still (?:hasnt|havent|not|has not|have not) (?:\\w+ )?(?:arrived|come|here|received|heard|got|shipped|delivered)',

@@ -1,3 +1,4 @@
+import { clauses, sentences } from '../text/sentences.ts';
 import { NEGATORS, isContentWord, withoutMentions, wordSet } from '../text/words.ts';
 import type { Labels } from '../types.ts';
 import { readWording } from './features.ts';
@@ -15,15 +16,20 @@ const COMPLIMENT =
 const ASKS_INDIRECTLY =
   /. (?:what(?! an? )|which|how|where|when|who|why|any)\b|^(?:have|has) |\bfor (?!you\b)/;
 /** Warm words that mourn or mock. */
-const NOT_PRAISE = /\b(?:rip|rest (?:in|easy)|condolences?|nice try|good luck with|yeah right)\b/;
+const NOT_PRAISE =
+  /\b(?:rip|rest (?:in|easy)|condolences?|passed away|funeral|tested positive|nice try|good luck with|yeah right)\b/;
 const GRATITUDE = /\b(?:thanks?|thankyou|thx|ty|cheers)\b/;
 const ASKS_OR_OBJECTS = wordSet(`but though although however except if wish until unless need want
   please pls plz help send tell give looking suggest recommend cancel return refund exchange change
-  waiting late again yet only used was`);
+  waiting late again yet only used`);
 const INTENSIFIERS = wordSet(`so much such absolutely totally super truly always look looks looking
   work job post pic photo new most lot many keep simply well`);
 /** "Love this green dress" names the thing that it praises, and no more. */
 const MAX_OTHER_WORDS = 2;
+
+function asksOrObjects(word: string): boolean {
+  return ASKS_OR_OBJECTS.has(word) || NEGATORS.has(word);
+}
 
 function namesSomething(word: string): boolean {
   return isContentWord(word) && !isWarmWord(word) && !INTENSIFIERS.has(word);
@@ -31,10 +37,23 @@ function namesSomething(word: string): boolean {
 
 /** "Cool, a hole on day one": a clause with a subject of its own and no warmth may be sarcasm. */
 function hasColdClause(text: string): boolean {
-  return text
-    .split(/[,.!;:…\n]| [-–—] /)
+  return clauses(text)
     .map((clause) => readWording(clause).words)
     .some((clause) => clause.some(namesSomething) && !clause.some(isWarmWord));
+}
+
+/** "Love your work! Do you ship to Canada?" asks what its second sentence asks. */
+export function withoutCompliments(text: string): string {
+  const isBareCompliment = (sentence: string): boolean => {
+    const { words } = readWording(sentence);
+    const saysMore = words.some((word) => namesSomething(word) || asksOrObjects(word));
+    return !sentence.includes('?') && !saysMore && COMPLIMENT.test(words.join(' '));
+  };
+  return (
+    sentences(text)
+      .filter((sentence) => !isBareCompliment(sentence))
+      .join(' ') || text
+  );
 }
 
 /** Which kind of small talk a message is, or null if it may need an answer. */
@@ -50,10 +69,15 @@ export function smallTalkOf(text: string, labels: Labels): SmallTalk | null {
   if (plain === '') return valence.emojiPositive > 0 ? 'emoji' : null;
 
   const said = plain.split(' ');
-  if (said.some((word) => ASKS_OR_OBJECTS.has(word) || NEGATORS.has(word))) return null;
+  if (said.some(asksOrObjects)) return null;
   const others = said.filter(namesSomething);
   if (!said.some(isWarmWord) && valence.emojiPositive === 0) return null;
-  if (others.length > MAX_OTHER_WORDS || hasColdClause(withoutMentions(text))) return 'mixed';
+  if (
+    said.includes('was') ||
+    others.length > MAX_OTHER_WORDS ||
+    hasColdClause(withoutMentions(text))
+  )
+    return 'mixed';
   if (GRATITUDE.test(plain)) return others.length === 0 ? 'gratitude' : 'mixed';
   const isCompliment = COMPLIMENT.test(plain) || (valence.emojiPositive > 0 && others.length === 0);
   return isCompliment && !ASKS_INDIRECTLY.test(plain) ? 'praise' : 'mixed';

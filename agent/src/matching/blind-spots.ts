@@ -1,11 +1,21 @@
-import { sentences } from '../text/sentences.ts';
-import { isContentWord, missingFrom, NEGATORS, termOf, terms, tokens } from '../text/words.ts';
+import { QUESTION } from '../labels/patterns.ts';
+import { clauses, sentences } from '../text/sentences.ts';
+import {
+  isContentWord,
+  missingFrom,
+  NEGATORS,
+  termOf,
+  terms,
+  tokens,
+  words,
+  wordSet,
+} from '../text/words.ts';
 import type { IndexedEntry, Phrasing } from './knowledge-index.ts';
 import { textOf } from './ranking.ts';
 
 /** What embeddings cannot see. Each one keeps a draft from posting. */
 export type BlindSpot =
-  'negation' | 'particular' | 'swap' | 'condition' | 'no_subject' | 'several_questions';
+  'negation' | 'particular' | 'swap' | 'condition' | 'no_subject' | 'story' | 'several_questions';
 
 export interface Comparison {
   question: string;
@@ -158,6 +168,24 @@ function asksMore(question: string, said: Set<string>): boolean {
   );
 }
 
+const IRREGULAR_PAST = wordSet(`got had was were been came went said told took sent paid bought
+  gave fell burnt lost ago`);
+
+/** The words with which a text tells, rather than asks, what has happened. */
+function pastWords(text: string): string[] {
+  return clauses(text)
+    .filter((clause) => !clause.endsWith('?') && !QUESTION.test(words(clause).join(' ')))
+    .flatMap(words)
+    .filter((word) => IRREGULAR_PAST.has(word) || (/..[^e]ed$/.test(word) && isContentWord(word)));
+}
+
+/** "The gold came off. Is it dishwasher safe?": the general answer would pass over what happened. */
+function tellsStory({ question, entry, phrasing }: Comparison, said: string): boolean {
+  const untold = missingFrom(new Set(words(said)), pastWords(question));
+  const own = [phrasing, ...entry.phrasings.slice(0, PHRASINGS_SAMPLED)];
+  return untold.length > 0 && own.every(({ text }) => pastWords(text).length === 0);
+}
+
 /** The first reason why a close match may still be the wrong answer. */
 export function findBlindSpot(comparison: Comparison): BlindSpot | null {
   const { question, entry, phrasing } = comparison;
@@ -167,5 +195,6 @@ export function findBlindSpot(comparison: Comparison): BlindSpot | null {
   if (swapsSubject(comparison, terms(said))) return 'swap';
   if (addsCondition(comparison, terms(said))) return 'condition';
   if (lacksSubject(comparison)) return 'no_subject';
+  if (tellsStory(comparison, said)) return 'story';
   return asksMore(question, terms(said)) ? 'several_questions' : null;
 }

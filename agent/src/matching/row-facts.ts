@@ -62,9 +62,9 @@ export function askedCells(cells: Cell[], asked: Set<string>): { cells: Cell[]; 
 }
 
 /** What to say of a row when no column was asked for. */
-export function overviewCells(cells: Cell[], name: string): Cell[] {
+export function overviewCells(cells: Cell[]): Cell[] {
   const known = askedCells(cells, new Set([PRICE, STOCK, LINK])).cells;
-  return known.length > 0 ? known : cells.filter(({ value }) => value !== name).slice(0, 3);
+  return known.length > 0 ? known : cells.slice(0, 3);
 }
 
 function priceOf(cell: Cell, cells: Cell[]): string {

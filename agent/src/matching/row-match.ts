@@ -24,14 +24,13 @@ export function answerFromRow(
   question: string,
 ): { facts: string; isWhole: boolean; isBeside: boolean } {
   const name = terms(entry.title);
-  const cells = cellsOf(entry.answer);
+  const cells = cellsOf(entry.answer).filter(({ value }) => value !== entry.title);
   const rest = missingFrom(name, terms(question));
   const topics = new Set(rest.length > 0 ? rest : impliedTopics(question));
   const asked = askedCells(cells, topics);
   // "In blue" or "in XL" is answered by the short cell that lists it.
   const listing = cells.filter(
-    ({ value }) =>
-      value !== entry.title && value.length <= 60 && rest.some((term) => terms(value).has(term)),
+    ({ value }) => value.length <= 60 && rest.some((term) => terms(value).has(term)),
   );
   const told = [...new Set([...asked.cells, ...listing])];
   const answered = new Set(told.flatMap((cell) => [...cell.topics, ...terms(cell.value)]));
@@ -41,11 +40,7 @@ export function answerFromRow(
     missingFrom(answered, rest).length === 0 &&
     !tokens(question).some((word) => NEGATORS.has(word)) &&
     !/\b(?:when|why|who|my)\b/i.test(question);
-  const facts = describeRow(
-    entry.title,
-    told.length > 0 ? told : overviewCells(cells, entry.title),
-    cells,
-  );
+  const facts = describeRow(entry.title, told.length > 0 ? told : overviewCells(cells), cells);
   return { facts, isWhole, isBeside: told.length === 0 && missingFrom(BUYING, rest).length > 0 };
 }
 

@@ -9,6 +9,11 @@ export function sentences(text: string): string[] {
     .filter(Boolean);
 }
 
+/** The stretches of a message between its punctuation marks. A question keeps its mark. */
+export function clauses(text: string): string[] {
+  return text.split(/[,.!;:…\n]| [-–—] |(?<=\?)/);
+}
+
 /** The longest start of a text that fits and ends with a whole sentence. Empty if none does. */
 export function wholeSentences(text: string, fits: (text: string) => boolean): string {
   if (fits(text)) return text;

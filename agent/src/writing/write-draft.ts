@@ -1,6 +1,6 @@
 import type { Reason } from '@reply-agent/contract';
 import { labelText } from '../labels/label-text.ts';
-import { smallTalkOf, type SmallTalk } from '../labels/small-talk.ts';
+import { smallTalkOf, withoutCompliments, type SmallTalk } from '../labels/small-talk.ts';
 import type { Finding, Question } from '../matching/find-answer.ts';
 import { withoutMentions } from '../text/words.ts';
 import type { AgentDraft, DraftInput, Labels } from '../types.ts';
@@ -21,7 +21,7 @@ interface Plan {
 const CONFIDENCE = { praise: 92, mixedPraise: 60, greeting: 40, holding: 10 };
 /** Below this an entry is more likely to mislead the reviewer than to help. */
 const WORTH_SHOWING = 25;
-/** The most for a complaint, a flagged message or an answer that lost sentences. */
+/** The most for a complaint, a flagged message, a warm remark that asks nothing, or an answer that lost sentences. */
 const NEEDS_A_PERSON = 45;
 const MESSAGE_CHARS = 2200;
 
@@ -44,10 +44,15 @@ function holdingPlan(input: DraftInput, labels: Labels, talk: SmallTalk | null):
   return linePlan(input, isAsking ? 'unknown' : 'remark', 'hold', CONFIDENCE.holding);
 }
 
-function answerPlan(input: DraftInput, labels: Labels, finding: Finding): Plan | null {
+function answerPlan(
+  input: DraftInput,
+  labels: Labels,
+  talk: SmallTalk | null,
+  finding: Finding,
+): Plan | null {
   const written = writeAnswer(input, finding.facts, labels.isComplaint);
   if (!written) return null;
-  const needsPerson = labels.isComplaint || labels.flagged || !written.isWhole;
+  const needsPerson = labels.isComplaint || labels.flagged || talk === 'mixed' || !written.isWhole;
   return {
     draft: {
       kind: 'answer',
@@ -70,12 +75,12 @@ async function plan(input: DraftInput, find: Find): Promise<Plan> {
   if (talk === 'praise' || talk === 'emoji' || talk === 'gratitude') {
     return linePlan(input, talk, 'thank', CONFIDENCE.praise);
   }
-  const text = withoutMentions(input.text.slice(0, MESSAGE_CHARS));
+  const text = withoutCompliments(withoutMentions(input.text.slice(0, MESSAGE_CHARS)));
   // In a DM "this" may be a photo or a shared post, so only a caption is trusted to name it.
   const finding = await find({ text, context: input.caption ?? '' });
   // Small talk and complaints keep their own reply unless the knowledge clearly has a better one.
   const floor = talk || labels.isComplaint ? CONFIDENCE.mixedPraise : WORTH_SHOWING;
-  const answer = finding && finding.confidence >= floor && answerPlan(input, labels, finding);
+  const answer = finding && finding.confidence >= floor && answerPlan(input, labels, talk, finding);
   return answer || holdingPlan(input, labels, talk);
 }
 

@@ -76,7 +76,7 @@ export function wouldPost(
 export const ALWAYS_SURE: Weights = { '#bias': 10 };
 
 /** How many right answers one wrong post outweighs. It makes the confidence err on the low side. */
-const COST_OF_WRONG = { manyPhrasings: 1.8, onePhrasing: 4 };
+const COST_OF_WRONG = { manyPhrasings: 1.5, onePhrasing: 4 };
 
 function costOf({ isRight, set }: Outcome): number {
   if (isRight) return 1;
