@@ -21,6 +21,7 @@ export const PURCHASE = anyOf(
   '(?:where|how) (?:can|do|could|to) (?:i |we )?(?:buy|order|purchase|book|get (?:this|these|one|it|them))',
   '(?:want|like|love|need|going) to (?:buy|order|purchase|book)|can i (?:buy|order|purchase|book)',
   WANTS_IT,
+  '(?:im|i am) looking for|any (?:discounts?|offers?)|do (?:you|u) (?:have|stock|carry)',
   'in stock|restock\\w*|for sale|still available|(?:this|it|these|they) available|^available',
   '(?:do|can) (?:you|u) (?:ship|deliver|sell)|(?:come|have (?:this|it|these|them)) in|what sizes?|(?:discount|promo|coupon) codes?',
 );
