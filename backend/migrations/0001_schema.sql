@@ -172,7 +172,7 @@ CREATE TABLE "drafts" (
 	"confidence" integer NOT NULL,
 	"entry_id" text,
 	"source" text,
-	"can_post" boolean NOT NULL,
+	"caution" jsonb,
 	"state" text NOT NULL,
 	"version" integer NOT NULL,
 	"held" jsonb,

@@ -109,6 +109,21 @@ describe('answers', () => {
     expect(owner.delivered()).toMatchObject([{ text: expect.stringContaining('$24') }]);
   });
 
+  test('in supervised mode a draft still names the guardrail that it touches', async () => {
+    const owner = await world.newOwner();
+    await owner.api('updateVoice', { guardrails: ['never promise refunds'] });
+    owner.dm('Can I get a refund?');
+    await world.settle();
+    const held = {
+      reason: { code: 'supervised' },
+      caution: { code: 'guardrail', guardrail: 'never promise refunds' },
+    };
+    expect([...(await owner.drafts()), await ask(owner, 'Can I get a refund?')]).toMatchObject([
+      held,
+      held,
+    ]);
+  });
+
   test('the sandbox follows the voice and the rules, and records nothing', async () => {
     const owner = await world.newOwner({ hasFaq: true, mode: 'auto' });
     await owner.api('updateVoice', {

@@ -29,6 +29,8 @@ export const Draft = z.object({
   heldReason: ReasonCode.nullable(),
   /** Why it is held, rejected or failed, with parameters for `describeReason`. */
   reason: Reason.nullable(),
+  /** Why it needs the owner in any mode, such as a guardrail. Supervised mode hides this from `reason`. */
+  caution: Reason.nullable(),
   /** Where the answer comes from, such as "faq.csv · Shipping". */
   source: z.string().nullable(),
   createdAt: Timestamp,

@@ -86,6 +86,7 @@ export const SandboxResult = z.object({
   source: z.string().nullable(),
   outcome: z.enum(['post', 'review', 'skip']),
   reason: Reason.nullable(),
+  caution: Reason.nullable(),
   sentiment: Sentiment,
   purchaseIntent: z.boolean(),
   flagged: z.boolean(),

@@ -146,6 +146,15 @@ describe('supervision', () => {
     expect(callsTo('setSwitch')).toHaveLength(1);
   });
 
+  test('a card held by supervised mode also names its guardrail', async () => {
+    const caution = { code: 'guardrail', guardrail: 'never promise refunds' };
+    await open('/review', {
+      listDrafts: page({ ...draft, reason: { code: 'supervised' }, caution }),
+    });
+    await see('Supervised mode');
+    await see('Guardrail: never promise refunds');
+  });
+
   test('an answered On shows, and can be switched off, though the refresh after it hangs', async () => {
     await open('/', {
       getSettings: { ...FIXTURES.getSettings, enabled: false },

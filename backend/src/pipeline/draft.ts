@@ -70,7 +70,7 @@ function fileDraft(
     subscriberId: item.subscriberId,
     sourceType: refTypeOf(item),
     agentText: written.text,
-    canPost: contentHold({ item, draft: { confidence: written.confidence, hold } }) === null,
+    caution: contentHold({ item, draft: { confidence: written.confidence, hold } }),
     state: 'pending',
     version: 0,
     held: null,

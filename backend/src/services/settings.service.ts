@@ -75,9 +75,9 @@ export function updateSettings(
 export async function settingsEvidence(ctx: Context, accountId: string): Promise<SettingsEvidence> {
   const reviewed = await lastReviewed(ctx.db.orm, accountId, EVIDENCE_REVIEWS);
   return {
-    reviews: reviewed.map(({ confidence, canPost, decision }) => ({
+    reviews: reviewed.map(({ confidence, caution, decision }) => ({
       confidence,
-      canPost,
+      canPost: caution === null,
       wasApprovedUnchanged: decision === 'approved',
     })),
     dmPeaks: await dmPeaksSince(ctx.db.orm, accountId, shift(ctx.clock.now(), -7 * DAY)),

@@ -12,7 +12,7 @@ import { drafterFor } from '../pipeline/drafter.ts';
 import { withLedger } from '../pipeline/ledger.ts';
 import { loadTriggers } from '../pipeline/trigger-match.ts';
 import { voiceOf } from '../repositories/knowledge.repository.ts';
-import { decideArrival, decideDraft } from '../rules/decide.ts';
+import { contentHold, decideArrival, decideDraft } from '../rules/decide.ts';
 
 export async function getVoice(ctx: Context, accountId: string): Promise<BrandVoice> {
   return {
@@ -67,6 +67,7 @@ export async function runSandbox(
     ...draft,
     outcome,
     reason,
+    caution: contentHold({ item, draft }),
   });
 
   const first = decideArrival({ account, item, wasOff, hasTrigger, hasLiveDm: false });

@@ -66,7 +66,7 @@ export function ConversationList(): ReactElement {
       : { title: t('inbox.noDmsYet'), hint: t('inbox.conversationsAppearHereWhen') };
   return (
     <>
-      <View className="border-b border-rule bg-surface px-4 pt-2">
+      <View className="border-b border-rule bg-surface px-4 pt-2 md:mx-4 md:mt-4 md:rounded-2xl md:border-b-0">
         <SearchField label={t('inbox.searchNamesAndMessages')} onSearch={setSearch} />
         <ChipRow>
           {filters.map(([value, label]) => (

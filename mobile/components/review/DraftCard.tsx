@@ -76,11 +76,7 @@ export function DraftCard({ draft, actions, isSelected, isCurrent }: DraftCardPr
             source={draft.kind === 'holding' ? t('review.noAnswerFoundHolding') : draft.source}
           />
         </Pressable>
-        {isPending ? (
-          <Confidence confidence={draft.confidence} reason={draft.reason} />
-        ) : (
-          <FailureActions draft={draft} />
-        )}
+        {isPending ? <Confidence of={draft} /> : <FailureActions draft={draft} />}
         {isPending && !isSelecting && (
           <View
             role="group"

@@ -67,7 +67,7 @@ export function DraftEditor({ draft }: { draft: Draft }): ReactElement {
               onChange={setRemember}
             />
           )}
-          <Confidence confidence={draft.confidence} reason={draft.reason} />
+          <Confidence of={draft} />
         </Card>
         <Card>
           <DraftContext draft={draft} />

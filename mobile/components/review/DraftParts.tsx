@@ -1,4 +1,4 @@
-import { describeReason, LIMITS, type Draft, type Reason } from '@reply-agent/contract';
+import { describeReason, LIMITS, type Draft } from '@reply-agent/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
@@ -87,32 +87,41 @@ export function ReplyBox({ text, source }: ReplyBoxProps): ReactElement {
 }
 
 interface ConfidenceProps {
-  confidence: number;
-  reason: Reason | null;
+  of: Pick<Draft, 'confidence' | 'reason' | 'caution'>;
 }
 
 /** The confidence, and why the draft did not simply post. */
-export function Confidence({ confidence, reason }: ConfidenceProps): ReactElement {
+export function Confidence({ of: { confidence, reason, caution } }: ConfidenceProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="h-1.5 w-14 overflow-hidden rounded-full bg-rule">
-        <View
-          className={`h-full ${confidence >= SURE_FROM ? 'bg-good' : 'bg-caution'}`}
-          style={{ width: `${confidence}%` }}
-        />
-      </View>
-      <Txt size="label" aria-label={t('review.confidenceConfidence', { confidence })}>
-        {confidence}%
-      </Txt>
-      {reason && (
-        <Txt
-          size="label"
-          tone={reason.code === 'supervised' ? 'ink-soft' : 'caution-ink'}
-          className="flex-1 text-right"
-        >
-          {describeReason(reason)}
+    <View className="gap-1.5">
+      <View className="flex-row items-center gap-2">
+        <View className="h-1.5 w-14 overflow-hidden rounded-full bg-rule">
+          <View
+            className={`h-full ${confidence >= SURE_FROM ? 'bg-good' : 'bg-caution'}`}
+            style={{ width: `${confidence}%` }}
+          />
+        </View>
+        <Txt size="label" aria-label={t('review.confidenceConfidence', { confidence })}>
+          {confidence}%
         </Txt>
+        {reason && (
+          <Txt
+            size="label"
+            tone={reason.code === 'supervised' ? 'ink-soft' : 'caution-ink'}
+            className="flex-1 text-right"
+          >
+            {describeReason(reason)}
+          </Txt>
+        )}
+      </View>
+      {caution && caution.code !== reason?.code && (
+        <View className="flex-row items-center gap-1">
+          <Icon name="warning-outline" size={14} color="caution-ink" />
+          <Txt size="label" tone="caution-ink" className="flex-1">
+            {describeReason(caution)}
+          </Txt>
+        </View>
       )}
     </View>
   );

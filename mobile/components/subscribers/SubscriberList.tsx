@@ -39,7 +39,7 @@ export function SubscriberList(): ReactElement {
   );
   return (
     <>
-      <View className="border-b border-rule bg-surface px-4">
+      <View className="border-b border-rule bg-surface px-4 md:mx-4 md:mt-4 md:rounded-2xl md:border-b-0">
         <ChipRow>
           {chip('purchaseIntent', 'true', t('common.wantsToBuy'))}
           {SubscriberSource.options.map((source) => chip('source', source, sources[source]))}

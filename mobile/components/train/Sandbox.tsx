@@ -43,7 +43,7 @@ export function Sandbox(): ReactElement {
           }
         >
           <ReplyBox text={result.text} source={result.source} />
-          <Confidence confidence={result.confidence} reason={result.reason} />
+          <Confidence of={result} />
         </Card>
       )}
     </Body>

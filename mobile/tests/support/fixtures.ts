@@ -38,6 +38,7 @@ export const draft = {
   version: 3,
   heldReason: 'low_confidence',
   reason: { code: 'low_confidence' },
+  caution: null,
   source: 'faq.csv · Shipping',
   createdAt: at,
   expiresAt: null,

@@ -18,8 +18,8 @@ export const drafts = pgTable(
     confidence: integer().notNull(),
     entryId: text(),
     source: text(),
-    /** Whether only the mode and the threshold stand between this draft and posting. */
-    canPost: boolean().notNull(),
+    /** Why it needs the owner whatever the mode and the threshold, if it does. */
+    caution: jsonb().$type<Reason>(),
 
     state: text().$type<DraftState>().notNull(),
     version: integer().notNull(),
