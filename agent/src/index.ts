@@ -6,3 +6,4 @@ export { createReader, type ReaderOptions } from './reading/reader.ts';
 export type * from './types.ts';
 export { entryFromEdit } from './writing/remembered.ts';
 export { DEFAULT_VOICE } from './writing/voice.ts';
+export { touchedGuardrail } from './writing/guardrails.ts';

@@ -124,6 +124,17 @@ describe('answers', () => {
     ]);
   });
 
+  test('a new guardrail holds the waiting replies that touch it, and no others', async () => {
+    const owner = await world.newOwner({ hasFaq: true, mode: 'auto' });
+    owner.comment('Do you offer gift wrapping?');
+    owner.comment(SHIPPING, 'jun.example');
+    await world.settle();
+    await owner.api('updateVoice', { guardrails: ['never mention gift wrapping'] });
+    await world.advance(MINUTE);
+    expect(owner.delivered()).toMatchObject([{ text: expect.stringContaining('Canada') }]);
+    expect(await owner.drafts()).toMatchObject([{ heldReason: 'guardrail' }]);
+  });
+
   test('the sandbox follows the voice and the rules, and records nothing', async () => {
     const owner = await world.newOwner({ hasFaq: true, mode: 'auto' });
     await owner.api('updateVoice', {

@@ -1,4 +1,4 @@
-import { labelText } from '@reply-agent/agent';
+import { labelText, touchedGuardrail } from '@reply-agent/agent';
 import type {
   BrandVoice,
   BrandVoiceFields,
@@ -6,12 +6,15 @@ import type {
   SandboxInput,
   SandboxResult,
 } from '@reply-agent/contract';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
-import { voices, type AccountRow } from '../db/schema/index.ts';
+import { sends, voices, type AccountRow } from '../db/schema/index.ts';
 import { drafterFor } from '../pipeline/drafter.ts';
-import { withLedger } from '../pipeline/ledger.ts';
+import { withLedger, type Ledger } from '../pipeline/ledger.ts';
+import { requeue } from '../pipeline/outbox.ts';
 import { loadTriggers } from '../pipeline/trigger-match.ts';
 import { voiceOf } from '../repositories/knowledge.repository.ts';
+import { findOutgoing, isUnsent } from '../repositories/sends.repository.ts';
 import { contentHold, decideArrival, decideDraft } from '../rules/decide.ts';
 
 export async function getVoice(ctx: Context, accountId: string): Promise<BrandVoice> {
@@ -22,17 +25,33 @@ export async function getVoice(ctx: Context, accountId: string): Promise<BrandVo
   };
 }
 
+/** Returns to the queue the agent's unsent replies that touch one of these guardrails. */
+async function holdTouching(
+  ledger: Ledger,
+  accountId: string,
+  guardrails: string[],
+): Promise<void> {
+  const unreviewed = [eq(sends.accountId, accountId), eq(sends.source, 'agent'), isUnsent];
+  for (const outgoing of await findOutgoing(ledger.tx, ...unreviewed)) {
+    const guardrail = touchedGuardrail(guardrails, [outgoing.item?.text ?? '', outgoing.send.text]);
+    if (guardrail !== null) requeue(ledger, outgoing, { code: 'guardrail', guardrail });
+  }
+}
+
 export async function updateVoice(
   ctx: Context,
   accountId: string,
   change: Partial<BrandVoiceFields>,
 ): Promise<BrandVoice> {
-  await withLedger(ctx, [accountId], async ({ tx }) => {
-    const voice = { ...(await voiceOf(tx, accountId)), ...change };
-    await tx
+  await withLedger(ctx, [accountId], async (ledger) => {
+    const before = await voiceOf(ledger.tx, accountId);
+    const voice = { ...before, ...change };
+    await ledger.tx
       .insert(voices)
       .values({ accountId, voice })
       .onConflictDoUpdate({ target: voices.accountId, set: { voice } });
+    const added = voice.guardrails.filter((guardrail) => !before.guardrails.includes(guardrail));
+    if (added.length > 0) await holdTouching(ledger, accountId, added);
   });
   return getVoice(ctx, accountId);
 }
