@@ -142,6 +142,24 @@ describe('blind spots never post', () => {
     expect((await ask('thanks for the gift card!')).confidence).toBeLessThan(70);
   });
 
+  test('an answer for one country does not post to a question that names none', async () => {
+    const question = 'How much is shipping to Canada?';
+    const entry = entryFromAnswer({ question, answer: 'Canada is $12.' });
+    const phrasings = [
+      question,
+      'shipping cost to Canada',
+      'what is the shipping price for Canada',
+    ];
+    knowledge.set('canada', await stored([{ ...entry, phrasings }], engine));
+    expect((await ask('how much is shipping', on('canada'))).confidence).toBeLessThan(70);
+  });
+
+  test('a price that the follower quotes is drafted with the real one, and held', async () => {
+    const draft = await ask('are the silver earrings $20?');
+    expect(draft.text).toContain('$40');
+    expect(draft.confidence).toBeLessThan(70);
+  });
+
   test('sad news with a warm word in it gets no thank-you', async () => {
     expect((await ask('my mum passed away and she loved your dresses')).kind).toBe('holding');
   });

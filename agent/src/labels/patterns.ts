@@ -17,9 +17,9 @@ const WANTS_IT =
 export const KEEN = anyOf(WANTS_IT, 'just (?:ordered|bought) (?:mine|one|two|it|this|these)');
 
 export const PURCHASE = anyOf(
-  'prices?|pricing|how much (?:is|are|for|does|do|would)|^how much|^pp|^cost|^link|link (?:please|pls|plz)',
+  'prices?|pricing|how much (?:is|are|for|does|do|would)|^how much|how much$|^pp|^cost|^link|link (?:please|pls|plz)',
   '(?:where|how) (?:can|do|could|to) (?:i |we )?(?:buy|order|purchase|book|get (?:this|these|one|it|them))',
-  '(?:want|like|love|need|going) to (?:buy|order|purchase|book)|can i (?:buy|order|purchase|book)',
+  '(?:want|like|love|need|going) to (?:buy|order|purchase|book)|can i (?:buy|order|purchase|book|get (?:one|two|\\d+))',
   WANTS_IT,
   '(?:im|i am) looking for|any (?:discounts?|offers?)|do (?:you|u) (?:have|stock|carry)',
   'in stock|restock\\w*|for sale|still available|(?:this|it|these|they) available|^available',

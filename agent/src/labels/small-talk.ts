@@ -18,6 +18,8 @@ const ASKS_INDIRECTLY =
 /** Warm words that mourn or mock. */
 const NOT_PRAISE =
   /\b(?:rip|rest (?:in|easy)|condolences?|passed away|funeral|tested positive|nice try|good luck with|yeah right)\b/;
+/** Warmth about the past or about a price ("was great", "wow, $48") may be no praise. */
+const REPORTS = /\bwas\b|\p{Sc}/iu;
 const GRATITUDE = /\b(?:thanks?|thankyou|thx|ty|cheers)\b/;
 const ASKS_OR_OBJECTS = wordSet(`but though although however except if wish until unless need want
   please pls plz help send tell give looking suggest recommend cancel return refund exchange change
@@ -72,11 +74,7 @@ export function smallTalkOf(text: string, labels: Labels): SmallTalk | null {
   if (said.some(asksOrObjects)) return null;
   const others = said.filter(namesSomething);
   if (!said.some(isWarmWord) && valence.emojiPositive === 0) return null;
-  if (
-    said.includes('was') ||
-    others.length > MAX_OTHER_WORDS ||
-    hasColdClause(withoutMentions(text))
-  )
+  if (REPORTS.test(text) || others.length > MAX_OTHER_WORDS || hasColdClause(withoutMentions(text)))
     return 'mixed';
   if (GRATITUDE.test(plain)) return others.length === 0 ? 'gratitude' : 'mixed';
   const isCompliment = COMPLIMENT.test(plain) || (valence.emojiPositive > 0 && others.length === 0);

@@ -88,6 +88,19 @@ function namesOtherParticular({ question, entry, phrasing }: Comparison, said: s
   );
 }
 
+/** "How much is shipping?" where the entry's question and answer are about one country. */
+function assumesPlace({ question, entry, phrasing }: Comparison): boolean {
+  const placesIn = (text: string): string[] => {
+    const said = spaced(text);
+    return PLACES.filter((place) => said.includes(place));
+  };
+  const answered = placesIn(entry.answer);
+  return (
+    placesIn(question).length === 0 &&
+    placesIn(phrasing.text).some((place) => answered.includes(place))
+  );
+}
+
 /** The words on either side of each content word that is counted. */
 function slotsOf(text: string, isCounted: (term: string) => boolean): string[] {
   const list = tokens(text);
@@ -191,7 +204,7 @@ export function findBlindSpot(comparison: Comparison): BlindSpot | null {
   const { question, entry, phrasing } = comparison;
   const said = textOf(entry, phrasing);
   if (differsInNegation(comparison)) return 'negation';
-  if (namesOtherParticular(comparison, said)) return 'particular';
+  if (namesOtherParticular(comparison, said) || assumesPlace(comparison)) return 'particular';
   if (swapsSubject(comparison, terms(said))) return 'swap';
   if (addsCondition(comparison, terms(said))) return 'condition';
   if (lacksSubject(comparison)) return 'no_subject';

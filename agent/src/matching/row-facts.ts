@@ -109,6 +109,11 @@ export function describeRow(name: string, told: Cell[], cells: Cell[]): string {
   return [...(list ? [withFullStop(`The ${bare} ${list}`)] : []), ...others].join(' ');
 }
 
+/** "Is it $20?" asks for the price without the word. */
+export function quotedTopics(question: string): string[] {
+  return /\p{Sc}/u.test(question) ? [PRICE] : [];
+}
+
 /** The terms that ask whether something can be had, when a question has none of its own. */
 export function impliedTopics(question: string): string[] {
   return /\b(?:do|does|have) (?:you|u|it) (?:still )?(?:have|sell|carry|got)\b/i.test(question)

@@ -1,7 +1,14 @@
 import { missingFrom, NEGATORS, terms, tokens } from '../text/words.ts';
 import { ATTRIBUTES, BUYING } from './blind-spots.ts';
 import type { IndexedEntry, Shelf } from './knowledge-index.ts';
-import { askedCells, cellsOf, describeRow, impliedTopics, overviewCells } from './row-facts.ts';
+import {
+  askedCells,
+  cellsOf,
+  describeRow,
+  impliedTopics,
+  overviewCells,
+  quotedTopics,
+} from './row-facts.ts';
 
 export interface RowMatch {
   entry: IndexedEntry;
@@ -26,7 +33,9 @@ export function answerFromRow(
   const name = terms(entry.title);
   const cells = cellsOf(entry.answer).filter(({ value }) => value !== entry.title);
   const rest = missingFrom(name, terms(question));
-  const topics = new Set(rest.length > 0 ? rest : impliedTopics(question));
+  const topics = new Set(
+    rest.length > 0 ? [...rest, ...quotedTopics(question)] : impliedTopics(question),
+  );
   const asked = askedCells(cells, topics);
   // "In blue" or "in XL" is answered by the short cell that lists it.
   const listing = cells.filter(
