@@ -16,6 +16,19 @@ async function held(write = (owner) => owner.comment('Is this one glazed?'), opt
 }
 
 describe('deciding a draft', () => {
+  test('approving a DM marks its conversation read, unless more in it is unread', async () => {
+    const { owner, act } = await held((shop) => shop.dm(SHIPPING));
+    const unread = async () => (await owner.all('listConversations'))[0].unread;
+    await act('approveDraft');
+    expect(await unread()).toBe(0);
+    await act('undoDraft');
+    await world.advance(SECOND);
+    owner.dm(HOURS);
+    await world.settle();
+    await act('approveDraft');
+    expect(await unread()).toBe(1);
+  });
+
   test('fifty simultaneous approvals post it once', async () => {
     const { owner, draft, act } = await held();
     expect(

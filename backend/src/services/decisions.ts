@@ -73,6 +73,8 @@ function accept(request: Request, source: 'approved' | 'owner', dueAt: Date): vo
     isRemembered: request.remember === true && decision === 'edited',
     sendId: send.id,
   });
+  const isOnlyUnread = isDm && person.unread === 1 && item.at >= (person.lastInboundAt ?? item.at);
+  if (isOnlyUnread) ledger.update(subscribers, person, { unread: 0 });
   ledger.event('changed', 'draft', draft, { code: `draft_${decision}` }, device);
 }
 

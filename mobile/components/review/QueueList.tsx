@@ -109,7 +109,7 @@ export function QueueList({
           )}
         </Loaded>
         {queue.freshCount > 0 && (
-          <View className="absolute top-1 self-center">
+          <View className="absolute right-5 top-0.5">
             <Button
               isSmall
               isLocal
