@@ -1,10 +1,10 @@
 import type { EventKind } from '@reply-agent/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { EventList } from '@/components/insights/EventList';
 import { DetailScreen } from '@/components/shell/Screen';
-import { Chip, ChipRow } from '@/components/ui/Chips';
+import { Chip } from '@/components/ui/Chips';
+import { FilterBar } from '@/components/ui/FilterBar';
 
 export default function ActivityScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,13 +19,11 @@ export default function ActivityScreen(): ReactElement {
   ];
   return (
     <DetailScreen title={t('common.activity')}>
-      <View className="border-b border-rule bg-surface px-4">
-        <ChipRow>
-          {kinds.map(([value, label]) => (
-            <Chip key={label} label={label} isOn={kind === value} onPress={() => setKind(value)} />
-          ))}
-        </ChipRow>
-      </View>
+      <FilterBar>
+        {kinds.map(([value, label]) => (
+          <Chip key={label} label={label} isOn={kind === value} onPress={() => setKind(value)} />
+        ))}
+      </FilterBar>
       <EventList kind={kind} />
     </DetailScreen>
   );

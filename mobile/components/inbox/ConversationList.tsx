@@ -4,7 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
-import { Chip, ChipRow } from '@/components/ui/Chips';
+import { Chip } from '@/components/ui/Chips';
+import { FilterBar } from '@/components/ui/FilterBar';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
@@ -66,19 +67,18 @@ export function ConversationList(): ReactElement {
       : { title: t('inbox.noDmsYet'), hint: t('inbox.conversationsAppearHereWhen') };
   return (
     <>
-      <View className="border-b border-rule bg-surface px-4 pt-2 md:mx-4 md:mt-4 md:rounded-2xl md:border-b-0">
-        <SearchField label={t('inbox.searchNamesAndMessages')} onSearch={setSearch} />
-        <ChipRow>
-          {filters.map(([value, label]) => (
-            <Chip
-              key={label}
-              label={label}
-              isOn={filter === value}
-              onPress={() => router.setParams({ filter: value })}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <FilterBar
+        search={<SearchField label={t('inbox.searchNamesAndMessages')} onSearch={setSearch} />}
+      >
+        {filters.map(([value, label]) => (
+          <Chip
+            key={label}
+            label={label}
+            isOn={filter === value}
+            onPress={() => router.setParams({ filter: value })}
+          />
+        ))}
+      </FilterBar>
       <PagedList list={list} empty={{ icon: 'chatbubbles-outline', ...empty }}>
         {(each) => (
           <ListRow

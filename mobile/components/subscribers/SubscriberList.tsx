@@ -2,9 +2,9 @@ import { SubscriberSource } from '@reply-agent/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
-import { Chip, ChipRow, Pill } from '@/components/ui/Chips';
+import { Chip, Pill } from '@/components/ui/Chips';
+import { FilterBar } from '@/components/ui/FilterBar';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { useAccountInput } from '@/hooks/useAccount';
@@ -39,13 +39,11 @@ export function SubscriberList(): ReactElement {
   );
   return (
     <>
-      <View className="border-b border-rule bg-surface px-4 md:mx-4 md:mt-4 md:rounded-2xl md:border-b-0">
-        <ChipRow>
-          {chip('purchaseIntent', 'true', t('common.wantsToBuy'))}
-          {SubscriberSource.options.map((source) => chip('source', source, sources[source]))}
-          {tags.map((tag) => chip('tag', tag, `#${tag}`))}
-        </ChipRow>
-      </View>
+      <FilterBar>
+        {chip('purchaseIntent', 'true', t('common.wantsToBuy'))}
+        {SubscriberSource.options.map((source) => chip('source', source, sources[source]))}
+        {tags.map((tag) => chip('tag', tag, `#${tag}`))}
+      </FilterBar>
       <PagedList
         list={list}
         empty={{
