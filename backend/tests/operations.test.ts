@@ -131,9 +131,9 @@ test('a backup taken while the server runs restores whole, switched off, with it
   expect(
     await rows('select enabled, state from accounts a join sends on account_id = a.id'),
   ).toEqual([{ enabled: false, state: 'unconfirmed' }]);
-  const [{ id, text }] = await owner.drafts();
-  expect(await rows('select id, text, state, held from drafts')).toEqual([
-    { id, text, state: 'pending', held: { code: 'from_backup' } },
+  const [draft] = await world.sql('select * from drafts');
+  expect(await rows('select * from drafts')).toEqual([
+    { ...draft, state: 'pending', held: { code: 'from_backup' }, held_reason: 'from_backup' },
   ]);
   expect(await rows('select state from broadcasts order by send_at')).toEqual([
     { state: 'cancelled' },
